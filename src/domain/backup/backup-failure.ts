@@ -1,0 +1,1 @@
+export type BackupFailure = { kind: 'decryptionFailed' };

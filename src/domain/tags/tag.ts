@@ -1,0 +1,8 @@
+export interface Tag {
+  id: string;
+  name: string;
+}
+
+export interface CountedTag extends Tag {
+  recipeCount: number;
+}
