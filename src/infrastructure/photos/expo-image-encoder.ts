@@ -1,0 +1,37 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { ImageManipulatorContext } from 'expo-image-manipulator';
+
+import type { EncodedImage, ImageEncoder, ImageSize, JpegOptions } from '@domain/photos/image-encoder';
+
+async function measureImage(context: ImageManipulatorContext): Promise<ImageSize> {
+  const image = await context.renderAsync();
+  const size = { width: image.width, height: image.height };
+  image.release();
+  return size;
+}
+
+async function saveJpeg(context: ImageManipulatorContext, quality: number): Promise<EncodedImage> {
+  const image = await context.renderAsync();
+  try {
+    const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    return { uri, width, height };
+  } finally {
+    image.release();
+  }
+}
+
+async function encodeJpeg(sourceUri: string, { getTargetSize, quality }: JpegOptions): Promise<EncodedImage> {
+  // The context decodes once and applies the EXIF orientation; saving writes pixels only.
+  const context = ImageManipulator.manipulate(sourceUri);
+  try {
+    const sourceSize = await measureImage(context);
+    const { width, height } = getTargetSize(sourceSize);
+    if (width !== sourceSize.width || height !== sourceSize.height) context.resize({ width, height });
+    return await saveJpeg(context, quality);
+  } finally {
+    // A decoded photo holds tens of megabytes of native memory until it is released or collected.
+    context.release();
+  }
+}
+
+export const expoImageEncoder: ImageEncoder = { encodeJpeg };
