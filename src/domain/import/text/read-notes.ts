@@ -1,0 +1,65 @@
+import type { ImportedRecipe } from '../imported-recipe';
+import { parseServings } from '../parse-servings';
+import { parseWebUrl } from '../web-url';
+import { isServingsPhrase } from './metadata-lines';
+import { createExactPattern, createPhraseKey } from './phrase-pattern';
+import type { TextLine } from './text-line';
+
+// "Prep: 10 min | Cook: 20 min | Serves 4"
+const FIELD_SEPARATOR = /[|•·;]|[,.] | [-–—/] (?!\d)| (?=(?:serves|servings|yield) ?:)/i;
+const URL_IN_TEXT = /\b(?:https?:\/\/|www\.)(?:[^ ()<>"]|\([^ ()]*\))+(?<![.,;:!?])/i;
+const SOURCE_LABEL = createExactPattern(['', 'source|link|url|from|quelle|fuente|fonte|bron']);
+const SOURCE_WORDING = /\b(?:source|from|original|based on|via|found|full recipe)\b/;
+
+function findServingsText(line: TextLine): string | undefined {
+  return line.text.split(FIELD_SEPARATOR).find((field) => isServingsPhrase(createPhraseKey(field)));
+}
+
+function findUrl(line: TextLine): string | null {
+  const urlText = URL_IN_TEXT.exec(line.text)?.[0] ?? line.linkTargets[0];
+  if (urlText === undefined || line.isImage) return null;
+  return parseWebUrl(urlText.replace(/^www\./i, 'https://www.'));
+}
+
+/** True when `line` is one URL with at most a label such as "Source:". */
+function isBareUrl(line: TextLine): boolean {
+  return SOURCE_LABEL.test(createPhraseKey(line.text.replace(URL_IN_TEXT, '')));
+}
+
+function findSourceLine(lines: TextLine[]): TextLine | undefined {
+  const urlLines = lines.filter((line) => findUrl(line) !== null);
+  return (
+    urlLines.findLast((line) => SOURCE_WORDING.test(createPhraseKey(line.text.replace(URL_IN_TEXT, '')))) ??
+    urlLines.find(isBareUrl)
+  );
+}
+
+/** Returns the web addresses of the Markdown links in `line`, which its text no longer shows. */
+export function listLinkUrls(line: TextLine): string[] {
+  return line.linkTargets.filter((target) => parseWebUrl(target) !== null);
+}
+
+function formatNotes(lines: TextLine[]): string {
+  const noteLines = lines.map((line) => {
+    const links = listLinkUrls(line).map((url) => ` (${url})`);
+    return `${line.startsParagraph ? '\n' : ''}${line.listMarker}${line.text}${links.join('')}`;
+  });
+  return noteLines.join('\n').trim();
+}
+
+/** Reads the servings and the source from `lines`. A line stays in the notes unless a field holds all of it. */
+export function readNotes(lines: TextLine[]): Pick<ImportedRecipe, 'servings' | 'notes' | 'sourceUrl'> {
+  const servingsLines = lines.filter((line) => findServingsText(line) !== undefined);
+  const { servings } = parseServings(servingsLines.map(findServingsText));
+  const bareServingsLine = servingsLines.find((line) => {
+    const parsedLine = parseServings(line.text);
+    return parsedLine.servings === servings && parsedLine.note === null;
+  });
+  const sourceLine = findSourceLine(lines);
+  const bareSourceLine = sourceLine && isBareUrl(sourceLine) ? sourceLine : undefined;
+  return {
+    servings,
+    notes: formatNotes(lines.filter((line) => line !== bareServingsLine && line !== bareSourceLine)),
+    sourceUrl: sourceLine ? findUrl(sourceLine) : null,
+  };
+}
