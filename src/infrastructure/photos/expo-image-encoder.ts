@@ -3,6 +3,10 @@ import type { ImageManipulatorContext } from 'expo-image-manipulator';
 
 import type { EncodedImage, ImageEncoder, ImageSize, JpegOptions } from '@domain/photos/image-encoder';
 
+// A wider image is downsampled while it decodes: 200 megapixels would take 800 MB. This width still
+// yields 16 megapixels at 16:9, and the height has no limit, so that long screenshots stay whole.
+const MAX_DECODED_WIDTH = 6000;
+
 async function measureImage(context: ImageManipulatorContext): Promise<ImageSize> {
   const image = await context.renderAsync();
   const size = { width: image.width, height: image.height };
@@ -22,7 +26,7 @@ async function saveJpeg(context: ImageManipulatorContext, quality: number): Prom
 
 async function encodeJpeg(sourceUri: string, { getTargetSize, quality }: JpegOptions): Promise<EncodedImage> {
   // The context decodes once and applies the EXIF orientation; saving writes pixels only.
-  const context = ImageManipulator.manipulate(sourceUri);
+  const context = ImageManipulator.manipulate(sourceUri, { maxWidth: MAX_DECODED_WIDTH });
   try {
     const sourceSize = await measureImage(context);
     const { width, height } = getTargetSize(sourceSize);
