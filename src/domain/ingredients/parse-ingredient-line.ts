@@ -1,14 +1,32 @@
+import { analyzeLine, type AnalyzedLine } from './analyze-line';
 import type { ParsedIngredient } from './parsed-ingredient';
+import { skipBackward, skipForward } from './tokenize';
+import { APPROXIMATION_WORDS, CLOSING_BRACKETS, createWordSet, OPENING_BRACKETS } from './vocabulary';
 
-const LEADING_NUMBER = /^(?:(\d+) )?(\d+(?:\.\d+)?)(?:[/⁄](\d+))?/;
+const ITEM_PREFIXES = createWordSet(...CLOSING_BRACKETS, '. , : - x of');
+const ITEM_SUFFIXES = createWordSet(...OPENING_BRACKETS, ...APPROXIMATION_WORDS, '. , : - =');
 
-/** Reads the number at the start of `rawText`. */
-export function parseIngredientLine(rawText: string): ParsedIngredient {
-  const text = rawText.replace(/(\d)([¼-¾⅐-⅞])/, '$1 $2').normalize('NFKC').trim();
-  const match = LEADING_NUMBER.exec(text);
-  const quantity = match ? Number(match[1] ?? 0) + Number(match[2]) / Number(match[3] ?? 1) : 0;
-  if (!match || quantity === 0 || !Number.isFinite(quantity)) {
-    return { quantity: null, quantityMax: null, unit: null, item: rawText.trim(), parsed: false };
+/** Returns the text after a leading amount, or before a trailing one. */
+function extractItem({ rawText, tokens, mainGroup, position }: AnalyzedLine): string {
+  if (position === 'leading') {
+    const firstToken = tokens[skipForward(tokens, mainGroup.last.endIndex, ITEM_PREFIXES)];
+    return firstToken ? rawText.slice(firstToken.start).trim() : '';
   }
-  return { quantity, quantityMax: null, unit: null, item: text.slice(match[0].length).trim(), parsed: true };
+  const lastToken = tokens[skipBackward(tokens, mainGroup.first.startIndex - 1, ITEM_SUFFIXES)];
+  return lastToken ? rawText.slice(0, lastToken.end).trim() : '';
+}
+
+/** Reads the first amount of an ingredient line. A missing or doubtful amount is never guessed. */
+export function parseIngredientLine(rawText: string): ParsedIngredient {
+  const line = analyzeLine(rawText);
+  if (!line) return { quantity: null, quantityMax: null, unit: null, item: rawText.trim(), parsed: false };
+
+  const { min, max, unit } = line.mainGroup.first;
+  return {
+    quantity: min.value,
+    quantityMax: max?.value ?? null,
+    unit: unit?.symbol ?? null,
+    item: extractItem(line),
+    parsed: true,
+  };
 }
