@@ -77,8 +77,6 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
-    // By default, the development client's URL scheme is also added to release builds.
-    ['expo-dev-client', { addGeneratedScheme: false }],
     [
       'expo-image-picker',
       {

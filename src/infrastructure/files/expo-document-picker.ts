@@ -27,6 +27,9 @@ async function pickDirectory(): Promise<Directory | null> {
 }
 
 function findUnusedName(directory: Directory, fileName: string): string {
+  // An Android document provider never replaces a file, and listing it blocks for one query per entry.
+  if (directory.uri.startsWith('content://')) return fileName;
+
   // iCloud Drive and external volumes ignore case.
   const usedNames = new Set(directory.list().map((entry) => entry.name.toLowerCase()));
   const { name: stem, ext: extension } = Paths.parse(fileName);
