@@ -82,10 +82,10 @@ export function followsPartPhrase(tokens: Token[], amount: Amount): boolean {
   return PART_NOUNS.has(getText(tokens, index - 1)) || PART_NOUNS.has(getText(tokens, index - 2));
 }
 
-/** True for the measures in "15 oz can" and "(400g/14oz) tins". */
-export function precedesContainer(tokens: Token[], { last }: AmountGroup): boolean {
+/** True for the measure in "15 oz can" and in "(400 g) tins". */
+export function precedesContainer(tokens: Token[], amount: Amount): boolean {
   return (
-    last.unit !== null &&
-    CONTAINER_NOUNS.has(getText(tokens, skipForward(tokens, last.endIndex, CONTAINER_PREFIXES)))
+    amount.unit !== null &&
+    CONTAINER_NOUNS.has(getText(tokens, skipForward(tokens, amount.endIndex, CONTAINER_PREFIXES)))
   );
 }

@@ -54,7 +54,7 @@ export function analyzeLine(rawText: string): AnalyzedLine | null {
   const mainGroup = isLeading ? groups[0] : groups.at(-1);
   if (!mainGroup || (!isLeading && !isTrailingMeasure(tokens, mainGroup, groups.length))) return null;
 
-  const isContainerSize = precedesContainer(tokens, mainGroup);
+  const isContainerSize = precedesContainer(tokens, mainGroup.last);
   const furtherAmounts = isLeading && groups.length > 1 ? findFurtherAmounts(tokens, groups) : [];
   const scalableAmounts = isContainerSize ? furtherAmounts : mainGroup.amounts.concat(furtherAmounts);
   if (mainGroup.first.isDoubtful || scalableAmounts.some((amount) => amount.isDoubtful)) return null;

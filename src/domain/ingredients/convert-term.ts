@@ -35,7 +35,8 @@ export function convertTerm(
     const joiner = rawText.slice(lowerCompound.last.end, upperCompound.first.min.start);
     text = `${lower.numberText} ${lower.unitText}${joiner}${text}`;
   } else if (first.max) {
-    text = lower.numberText + rawText.slice(first.min.end, first.max.start) + text;
+    // The converted unit has no hyphen, so the suspended one of "3- to 4-pound" goes too.
+    text = lower.numberText + rawText.slice(first.min.end, first.max.start).replace('- to', ' to') + text;
   }
 
   // "14.8 heaped ml" is no measure, but dropping "heaped" would change the recipe.

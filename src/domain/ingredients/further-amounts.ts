@@ -7,14 +7,15 @@ import {
   type AmountGroup,
 } from './amount-group';
 import { findCountedNoun } from './counted-noun';
-import type { Amount } from './read-amounts';
-import { getText, isJoiningHyphen, isWord, skipBackward, skipForward, type Token } from './tokenize';
+import { hasHyphenatedUnit, type Amount } from './read-amounts';
+import { getText, isWord, skipBackward, skipForward, type Token } from './tokenize';
 import {
   APPROXIMATION_WORDS,
   CLOSING_BRACKETS,
   CONTAINER_NOUNS,
   COUNT_NOUNS,
   createWordSet,
+  MEASURE_ADJECTIVES,
   NUMBER_WORDS,
   OPENING_BRACKETS,
   QUALIFIERS,
@@ -24,7 +25,15 @@ const EACH_WORDS = createWordSet('each ea apiece');
 const TOTAL_WORDS = createWordSet('total altogether combined');
 const SIZE_PREFIXES = createWordSet(...OPENING_BRACKETS, 'x * - ,');
 const MARKER_GAP = createWordSet(...QUALIFIERS, ...OPENING_BRACKETS, 'weighing weight of at least :');
-const SIZE_INTRODUCERS = createWordSet('into x à je');
+const ITEM_MODIFIERS = createWordSet(
+  ...MEASURE_ADJECTIVES,
+  'whole ripe fresh frozen boneless skinless lean thick thin of',
+);
+const SIZE_INTRODUCERS = createWordSet('x à je');
+const PORTION_PREPOSITIONS = createWordSet('in into');
+const PORTION_VERBS = createWordSet(
+  'cut split divide divided shape shaped form formed roll rolled portioned sliced',
+);
 const LIST_SEPARATORS = createWordSet(...OPENING_BRACKETS, ', ; : /');
 
 /** Reads a marker before or after `group` that says whether it is stated per item or for all items. */
@@ -54,25 +63,39 @@ function readScopeMarker(tokens: Token[], { first, last }: AmountGroup): 'each' 
 function followsContainer(tokens: Token[], { first, last }: AmountGroup, previous: Amount): boolean {
   if (CONTAINER_NOUNS.has(getText(tokens, skipBackward(tokens, first.startIndex - 1, MARKER_GAP))))
     return true;
-  if (previous.unit || isWord(tokens, last.endIndex) || CONJUNCTIONS.has(getIntroducer(tokens, first)))
-    return false;
+  if (isWord(tokens, last.endIndex) || CONJUNCTIONS.has(getIntroducer(tokens, first))) return false;
+  // "15 oz can corn (425 g)" restates the size, whereas "15 oz can corn (1½ cups)" gives the yield.
+  if (previous.unit)
+    return previous.unit.dimension === first.unit?.dimension && precedesContainer(tokens, previous);
   return CONTAINER_NOUNS.has(getText(tokens, findCountedNoun(tokens, previous)));
 }
 
+/** True for a measure between a count and its item: "2 (6 oz) fillets", "½ of a 3 lb duck", "two 1 lb trout". */
+function separatesCountFromItem(tokens: Token[], { first, last }: AmountGroup, previous: Amount): boolean {
+  if (!isWord(tokens, skipForward(tokens, last.endIndex, CLOSING_BRACKETS))) return false;
+  return [SIZE_PREFIXES, ITEM_MODIFIERS].some((skippedTexts) => {
+    const index = skipBackward(tokens, first.startIndex - 1, skippedTexts);
+    const text = getText(tokens, index);
+    // "A ¼ cup" is one amount, and "half" usually ends a name: "half and half (240 ml)".
+    if (text === 'a' || text === 'an') return first.min.value >= 1;
+    return (NUMBER_WORDS.has(text) && text !== 'half') || (!previous.unit && index === previous.endIndex - 1);
+  });
+}
+
+/** True for the measure in "cut into 100 g balls", but not for that in "stirred into 2 tbsp water". */
+function isPortionSize(tokens: Token[], amount: Amount): boolean {
+  const index = getIntroducerIndex(tokens, amount);
+  return PORTION_PREPOSITIONS.has(getText(tokens, index)) && PORTION_VERBS.has(getText(tokens, index - 1));
+}
+
 function isItemSize(tokens: Token[], group: AmountGroup, previous: Amount): boolean {
-  const { first } = group;
-  const precedingIndex = skipBackward(tokens, first.startIndex - 1, SIZE_PREFIXES);
-  const followsCount = !previous.unit && precedingIndex === previous.endIndex - 1;
-  // "Half" more often ends an ingredient's name ("half and half (240 ml)") than it counts one.
-  const followsNumberWord =
-    NUMBER_WORDS.has(getText(tokens, precedingIndex)) && getText(tokens, precedingIndex) !== 'half';
-  const isAdjective = isJoiningHyphen(tokens, (first.max ?? first.min).endIndex);
+  const { first, last } = group;
   return (
-    followsCount ||
-    followsNumberWord ||
-    isAdjective ||
+    hasHyphenatedUnit(tokens, first) ||
     SIZE_INTRODUCERS.has(getIntroducer(tokens, first)) ||
-    precedesContainer(tokens, group) ||
+    isPortionSize(tokens, first) ||
+    separatesCountFromItem(tokens, group, previous) ||
+    precedesContainer(tokens, last) ||
     followsContainer(tokens, group, previous)
   );
 }
@@ -93,7 +116,9 @@ function isScalable(tokens: Token[], group: AmountGroup, previous: Amount): bool
   const scope = readScopeMarker(tokens, group);
   if (scope === 'each') return false;
   if (group.first.unit) {
-    return (scope === 'total' && !precedesContainer(tokens, group)) || !isItemSize(tokens, group, previous);
+    return (
+      (scope === 'total' && !precedesContainer(tokens, group.last)) || !isItemSize(tokens, group, previous)
+    );
   }
   return isScalableCount(tokens, group.first, previous);
 }

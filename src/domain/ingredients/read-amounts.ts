@@ -48,6 +48,11 @@ export function hasListNumber(tokens: Token[]): boolean {
   return (marker === '.' || marker === ')') && tokens[0]?.kind === 'number' && isAttached(tokens, 1);
 }
 
+/** True for an amount that is written as an adjective: "8-ounce". */
+export function hasHyphenatedUnit(tokens: Token[], { min, max, unit }: Amount): boolean {
+  return unit !== null && isJoiningHyphen(tokens, (max ?? min).endIndex);
+}
+
 function isContainerSize(tokens: Token[], number: NumberMatch): boolean {
   const unitMatch = readUnit(tokens, number.endIndex);
   return unitMatch !== null && CONTAINER_NOUNS.has(getText(tokens, unitMatch.endIndex));
@@ -55,7 +60,9 @@ function isContainerSize(tokens: Token[], number: NumberMatch): boolean {
 
 function readRangeEnd(tokens: Token[], min: NumberMatch): NumberMatch | null {
   // Several joiners occur in "4- to 5-pound".
-  const maxIndex = skipForward(tokens, min.endIndex, RANGE_WORDS);
+  let maxIndex = skipForward(tokens, min.endIndex, RANGE_WORDS);
+  // "A" joins the range in "2 a 3 huevos", but is an article in "½ a 2 lb squash".
+  if (getText(tokens, min.endIndex) === 'a' && Number.isInteger(min.value)) maxIndex++;
   const max = maxIndex > min.endIndex ? readNumber(tokens, maxIndex) : null;
   if (!max) return null;
   const isCountAndSize =

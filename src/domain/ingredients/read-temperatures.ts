@@ -1,6 +1,6 @@
 import { MIN_BARE_CELSIUS } from './read-amounts';
 import { readNumber, type NumberMatch } from './read-number';
-import { getText, isAttached, skipBackward, skipForward, type Token } from './tokenize';
+import { getText, isAttached, isWord, skipBackward, skipForward, type Token } from './tokenize';
 import { createWordSet, QUALIFIERS, RANGE_WORDS } from './vocabulary';
 
 export type TemperatureScale = 'C' | 'F';
@@ -24,7 +24,7 @@ interface SignedNumber extends NumberMatch {
 
 const CELSIUS_NAMES = createWordSet('c °c celsius celcius centigrade');
 const FAHRENHEIT_NAMES = createWordSet('f °f fahrenheit farenheit');
-const DEGREE_WORDS = createWordSet('° degree degrees deg degs grad grados gradi graus graden degrés');
+const DEGREE_WORDS = createWordSet('° * " o degree degrees deg degs grad grados gradi graus graden degrés');
 const TEMPERATURE_PREPOSITIONS = createWordSet('at below above under');
 const DIFFERENCE_SUFFIXES = createWordSet(
   'lower higher hotter cooler warmer colder less more below above increments increase decrease',
@@ -32,9 +32,11 @@ const DIFFERENCE_SUFFIXES = createWordSet(
 const INTRODUCER_GAP = createWordSet(...QUALIFIERS, 'only just');
 const MAX_DIFFERENCE = 100;
 
-// Limits on the two ends of a range, which keep the 4 of "gas 4 or 350°F" out of one.
-const MAX_RANGE_WIDTH = 40;
-const MAX_RANGE_RATIO = 1.7;
+/** Numbers this close share a scale ("200/180C fan"); those of "180/350F" do not. */
+const MAX_ALTERNATIVE_DISTANCE = 50;
+
+/** A positive number up to this value names a gas mark or a shelf: "gas 4 - 350°F". */
+const MAX_OVEN_SETTING = 10;
 
 function readSignedNumber(tokens: Token[], index: number): SignedNumber | null {
   const number = readNumber(tokens, index);
@@ -64,7 +66,7 @@ function skipDegreeMark(tokens: Token[], index: number): number {
 /** Tells "180C" and "at 25 C" from the cups of "2 C flour". */
 function isBareCelsius(tokens: Token[], { value, introducer, endIndex }: SignedNumber): boolean {
   if (value >= MIN_BARE_CELSIUS || value <= 0 || TEMPERATURE_PREPOSITIONS.has(introducer)) return true;
-  return introducer === 'to' && isAttached(tokens, endIndex) && Number.isInteger(value);
+  return introducer === 'to' && isAttached(tokens, endIndex) && !isWord(tokens, endIndex + 1);
 }
 
 function readScale(tokens: Token[], number: SignedNumber, scaleIndex: number): TemperatureScale | null {
@@ -80,9 +82,9 @@ function isRange(tokens: Token[], first: SignedNumber, second: SignedNumber): bo
   const joiner = getText(tokens, joinerIndex);
   if (joiner === 'and') return first.introducer === 'between';
   if (!RANGE_WORDS.has(joiner) && joiner !== '/') return false;
-  const lower = Math.min(first.value, second.value);
-  const upper = Math.max(first.value, second.value);
-  return first.introducer === 'from' || upper - lower <= MAX_RANGE_WIDTH || upper <= lower * MAX_RANGE_RATIO;
+  if (Math.abs(second.value - first.value) <= MAX_ALTERNATIVE_DISTANCE) return true;
+  const isOvenSetting = first.value > 0 && first.value <= MAX_OVEN_SETTING;
+  return joiner !== '/' && joiner !== 'or' && !isOvenSetting;
 }
 
 /** Returns the temperatures that name their scale in the `tokens` of one sentence. */

@@ -2,7 +2,7 @@ import type { AmountGroup } from './amount-group';
 import type { AnalyzedLine } from './analyze-line';
 import { findCountedNoun } from './counted-noun';
 import { formatFraction } from './format-fraction';
-import type { Amount } from './read-amounts';
+import { hasHyphenatedUnit, type Amount } from './read-amounts';
 import { roundMetricQuantity, roundToCoarseFraction, roundToFraction } from './round-quantity';
 import { joinSegments, type Replacement } from './segments';
 import type { Token } from './tokenize';
@@ -42,10 +42,8 @@ function scaleAmount({ rawText, tokens }: AnalyzedLine, amount: Amount, scaleFac
     { start, end: lastNumber.end, text: rangePrefix + formatQuantity(lastQuantity), isAmount: true },
   ];
   if (isNounInAmount) {
-    const text =
-      rawText.slice(lastNumber.end, noun.start) +
-      inflectNoun(noun, lastQuantity) +
-      rawText.slice(noun.end, end);
+    const nounText = hasHyphenatedUnit(tokens, amount) ? noun.rawText : inflectNoun(noun, lastQuantity);
+    const text = rawText.slice(lastNumber.end, noun.start) + nounText + rawText.slice(noun.end, end);
     replacements.push({ start: lastNumber.end, end, text, isAmount: true });
   } else if (noun) {
     replacements.push({

@@ -45,7 +45,7 @@ export const QUALIFIERS = createWordSet(
 
 export const ADDITION_WORDS = createWordSet('and plus + &');
 
-export const RANGE_WORDS = createWordSet('- ~ to or à bis');
+export const RANGE_WORDS = createWordSet('- ~ to or à ou bis oder o tot til till eller až do или');
 
 export const OPENING_BRACKETS = createWordSet('( [');
 
