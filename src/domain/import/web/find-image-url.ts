@@ -9,7 +9,7 @@ export function findImageUrl(recipe: SchemaNode, pageNodes: SchemaNode[], pageUr
       .filter((node) => node['@id'] && (node.contentUrl ?? node.url))
       .map((node) => [node['@id'], node]),
   );
-  for (const value of [recipe.image, recipe.thumbnailUrl].flatMap(listValues)) {
+  for (const value of [recipe.image, recipe.photo, recipe.thumbnailUrl].flatMap(listValues)) {
     const image = nodesById.get(isSchemaNode(value) ? value['@id'] : value) ?? value;
     const imageUrl = resolveWebUrl(readImageLocation(image), pageUrl);
     if (imageUrl !== null) return imageUrl;

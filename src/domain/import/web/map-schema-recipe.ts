@@ -4,7 +4,14 @@ import { parseServings } from '../parse-servings';
 import { parseWebUrl } from '../web-url';
 import { readIngredients } from './read-ingredients';
 import { readSteps } from './read-steps';
-import { isSchemaNode, listValues, type SchemaNode } from './schema-node';
+import {
+  INGREDIENT_PROPERTIES,
+  INSTRUCTION_PROPERTIES,
+  isSchemaNode,
+  listValues,
+  normalizeTerm,
+  type SchemaNode,
+} from './schema-node';
 import { readText } from './schema-text';
 
 /**
@@ -12,15 +19,29 @@ import { readText } from './schema-text';
  * instructions and url, and never nutrition, keywords or diet labels.
  */
 export function mapSchemaRecipe(recipe: SchemaNode): ImportedRecipe {
-  const { servings, note } = parseServings(listValues(recipe.recipeYield ?? recipe.yield).map(readYield));
+  const { servings, note } = parseServings(findValues(recipe, 'recipeYield', 'yield').map(readYield));
+  const title = readText(findValues(recipe, 'name'), findValues(recipe, 'headline'));
+  const steps = readSteps(findValues(recipe, ...INSTRUCTION_PROPERTIES));
   return limitTitleLength({
-    title: readText(recipe.name, recipe.headline),
+    title,
     servings,
-    ingredients: readIngredients(recipe.recipeIngredient ?? recipe.ingredients),
-    steps: readSteps(recipe.recipeInstructions),
+    ingredients: readIngredients(findValues(recipe, ...INGREDIENT_PROPERTIES)),
+    // Instructions that were copied from the page's body can start with its title.
+    steps: steps.length > 1 && steps[0] === title ? steps.slice(1) : steps,
     notes: note ?? '',
-    sourceUrl: parseWebUrl(readText(recipe.url)),
+    sourceUrl: parseWebUrl(readText(findValues(recipe, 'url'))),
   });
+}
+
+/** Returns the values of whichever of `propertyNames` has the most. Sites vary the names' letter case. */
+function findValues(recipe: SchemaNode, ...propertyNames: string[]): unknown[] {
+  const entries = Object.entries(recipe).map(([key, value]) => ({ term: normalizeTerm(key), value }));
+  return propertyNames
+    .map(normalizeTerm)
+    .map((name) =>
+      entries.flatMap(({ term, value }) => (term === name ? listValues(value) : [])).filter(Boolean),
+    )
+    .reduce((longest, values) => (values.length > longest.length ? values : longest));
 }
 
 /** A yield is a text, a number or a QuantitativeValue. */

@@ -1,30 +1,53 @@
-import { isSchemaNode, listValues, type SchemaNode } from './schema-node';
+import { parseListItem } from '../text/list-marker';
+import { formatSubheading, isSubheading } from '../text/subheadings';
+import { createTextLine } from '../text/text-line';
+import { isSchemaNode, listValues } from './schema-node';
 import { prependHeading, readLines, readText } from './schema-text';
 
-const BULLET = /^(?:[•▢☐◦▪]|[-–*·] ) ?/;
+/** A comma or semicolon that precedes an amount and is not inside parentheses. */
+const INGREDIENT_SEPARATOR = /[,;] (?=[\d¼-¾⅐-⅞])(?![^()]{0,60}\))/;
+const AMOUNT_AND_ITEM = /^[\d¼-¾⅐-⅞]\S{0,10} \S/;
 
-/** Returns the lines of a recipeIngredient property. */
+/** Returns the lines of a recipeIngredient property, which may be one string that lists them all. */
 export function readIngredients(property: unknown): string[] {
   const values = listValues(property);
-  const lines = values.flatMap((value) => {
-    if (!isSchemaNode(value)) return values.length === 1 ? readLines(value) : readText(value);
-    if (value.itemListElement === undefined) return readIngredient(value);
-    return prependHeading(
-      readText(value.name),
-      listValues(value.itemListElement).map(readIngredient).filter(Boolean),
-    );
-  });
-  return lines.map((line) => line.replace(BULLET, '')).filter(Boolean);
+  const isOneString = values.length === 1 && typeof values[0] === 'string';
+  const lines = isOneString ? splitIngredientList(readLines(values)) : values.flatMap(readListEntry);
+  return markHeadings(lines.map(removeBullet).filter(Boolean));
 }
 
+/** A list number is kept, because the "2." of "2. eggs" may be the amount. */
+function removeBullet(line: string): string {
+  const { listKind, text } = parseListItem(line);
+  return listKind === 'bullet' ? text : line;
+}
+
+/** Sites list a heading such as "For the sauce" as if it were an ingredient. */
+function markHeadings(lines: string[]): string[] {
+  const textLines = lines.map((line) => createTextLine(line, false));
+  return lines.map((line, index) => {
+    const textLine = textLines[index];
+    return textLine && isSubheading(textLine, index, textLines) ? formatSubheading(textLine) : line;
+  });
+}
+
+function splitIngredientList(lines: string[]): string[] {
+  return lines.length === 1 ? lines.flatMap((line) => line.split(INGREDIENT_SEPARATOR)) : lines;
+}
+
+/** An entry is one ingredient, a text with several on lines of their own, or an ItemList. */
+function readListEntry(value: unknown): string[] {
+  if (!isSchemaNode(value)) {
+    const lines = readLines(value);
+    return lines.filter((line) => AMOUNT_AND_ITEM.test(line)).length > 1 ? lines : [lines.join(' ')];
+  }
+  if (value.itemListElement === undefined) return [readIngredient(value)];
+  return prependHeading(readText(value.name), listValues(value.itemListElement).map(readIngredient));
+}
+
+/** An ingredient is a text, or a PropertyValue with its amount, unit and name apart. */
 function readIngredient(value: unknown): string {
   if (!isSchemaNode(value)) return readText(value);
-  return readText(value.text, value['@value']) || joinPropertyValue(value);
-}
-
-function joinPropertyValue({ value, unitText, name }: SchemaNode): string {
-  return [value, unitText, name]
-    .map((part) => readText(part))
-    .filter(Boolean)
-    .join(' ');
+  const parts = [value.value, value.unitText, value.name].map((part) => readText(part));
+  return readText(value.text, value['@value']) || parts.filter(Boolean).join(' ');
 }

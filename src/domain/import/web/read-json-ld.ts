@@ -1,18 +1,11 @@
-import { decodeHTML } from 'entities/decode';
-import { jsonrepair } from 'jsonrepair';
+import { parseJsonScripts } from './parse-json-scripts';
 
 // Some template engines write the plus sign as a character reference.
 const JSON_LD_TYPE = /application\/ld(\+|&#?\w+;)json/i;
 
-/** Tried in order, until one gives valid JSON. */
-const JSON_REPAIRS: ((json: string) => string)[] = [
-  (json) => json,
-  (json) => jsonrepair(json.includes('"') ? json : decodeHTML(json)),
-];
-
-/** Returns the parsed content of each JSON-LD script of `html`. One beyond repair gives null. */
+/** Returns the parsed content of each JSON-LD script of `html`. */
 export function readJsonLd(html: string): unknown[] {
-  return findJsonLdScripts(html).map(parseScript);
+  return parseJsonScripts(findJsonLdScripts(html));
 }
 
 /** Jumps from script to script, which is many times faster than tokenizing the whole page. */
@@ -29,18 +22,4 @@ function findJsonLdScripts(html: string): string[] {
     blockStart.lastIndex = endIndex;
   }
   return scripts;
-}
-
-function parseScript(script: string): unknown {
-  // CDATA markers, comment markers and a final semicolon lie outside the outermost brackets.
-  const endIndex = Math.max(script.lastIndexOf('}'), script.lastIndexOf(']'));
-  const json = script.slice(script.search(/[[{]/), endIndex + 1);
-  for (const repairJson of JSON_REPAIRS) {
-    try {
-      return JSON.parse(repairJson(json));
-    } catch {
-      continue;
-    }
-  }
-  return null;
 }

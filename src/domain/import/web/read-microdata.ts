@@ -1,122 +1,69 @@
 import { Parser } from 'htmlparser2';
 
-import { collapseWhitespace } from '../../text/normalize-text';
+import { createItemScope, hasRecipeContent, openElement, type OpenElement } from './microdata-item';
 import type { SchemaNode } from './schema-node';
 
-type MicrodataItem = Record<string, unknown[]>;
-
-interface ItemScope {
-  item: MicrodataItem;
-  depth: number;
-  /** The item's properties whose elements are open. A repetition inside one is already part of its value. */
-  openProperties: Set<string>;
-}
-
-interface OpenElement {
-  /** The scope that the element's descendants add their properties to. */
-  scope: ItemScope;
-  onClose?: (contentEndIndex: number) => void;
-}
-
-const RECIPE_ITEM_TYPE = /itemtype\s*=[^<>=]{0,200}?schema\.org\/Recipe\b/gi;
-const URL_PROPERTIES = ['image', 'thumbnailUrl', 'url', 'contentUrl'];
-const RECIPE_PROPERTIES = new Set([
-  ...['name', 'headline', 'recipeYield', 'yield', 'value', 'unitText'],
-  ...['recipeIngredient', 'ingredients', 'recipeInstructions', 'itemListElement', 'text', 'description'],
-  ...URL_PROPERTIES,
-]);
-/** With RECIPE_PROPERTIES, this bounds how many values can contain the same part of the page. */
-const MAX_ITEM_DEPTH = 4;
+const RECIPE_TYPE = /(?:schema|data-vocabulary)\.org\/Recipe\b/i;
+const RECIPE_TYPE_ATTRIBUTE = new RegExp(String.raw`itemtype\s*=[^<>=]{0,200}?${RECIPE_TYPE.source}`, 'gi');
+/** Hermes copies a slice, so the parser gets chunks instead of the whole rest of the page per item. */
 const CHUNK_LENGTH = 4096;
 
-/** Returns the Recipe items of `html` in the shape of JSON-LD. A text value is its element's inner HTML. */
+/** Returns the Recipe items of `html` in the shape of JSON-LD. Only their part of the page is tokenized. */
 export function readMicrodata(html: string): SchemaNode[] {
   const recipes: SchemaNode[] = [];
   let parsedLength = 0;
-  for (const match of html.matchAll(RECIPE_ITEM_TYPE)) {
+  for (const match of html.matchAll(RECIPE_TYPE_ATTRIBUTE)) {
     if (match.index < parsedLength) continue;
-    const { item, endIndex } = parseItem(html, Math.max(parsedLength, html.lastIndexOf('<', match.index)));
+    const { item, endIndex } = parseRecipeItem(
+      html,
+      Math.max(parsedLength, html.lastIndexOf('<', match.index)),
+    );
     recipes.push({ ...item, '@type': 'Recipe' });
     parsedLength = endIndex;
   }
   return recipes;
 }
 
-function createScope(depth: number): ItemScope {
-  return { item: {}, depth, openProperties: new Set() };
-}
-
-/** Parses the element that starts at `startIndex`, and nothing after it. */
-function parseItem(html: string, startIndex: number): { item: MicrodataItem; endIndex: number } {
-  const rootScope = createScope(0);
+/**
+ * Parses the element at `startIndex`. A surplus end tag can close it early, so an item that still
+ * lacks ingredients or steps also takes the properties that follow it, up to the next Recipe.
+ */
+function parseRecipeItem(html: string, startIndex: number): { item: SchemaNode; endIndex: number } {
+  const rootScope = createItemScope(0);
+  const rootElement: OpenElement = { scope: rootScope };
   const openElements: OpenElement[] = [];
+  let isRootClosed = false;
   let endIndex = html.length;
 
-  const parser = new Parser({
-    onopentag(tagName, attributes) {
-      const parent = openElements.at(-1);
-      const contentIndex = startIndex + parser.endIndex + 1;
-      const readContent = (contentEndIndex: number): string => html.slice(contentIndex, contentEndIndex);
-      openElements.push(
-        parent ? openElement(parent.scope, tagName, attributes, readContent) : { scope: rootScope },
-      );
+  const stopParsing = (): void => {
+    endIndex = startIndex + parser.startIndex;
+    parser.pause();
+  };
+  const parser: Parser = new Parser(
+    {
+      onopentag(_tagName, attributes) {
+        const parentScope = openElements[openElements.length - 1]?.scope;
+        if (!isRootClosed && parentScope === undefined) openElements.push(rootElement);
+        else if (isRootClosed && RECIPE_TYPE.test(attributes.itemtype ?? '')) stopParsing();
+        else
+          openElements.push(
+            openElement(parentScope ?? rootScope, attributes, startIndex + parser.endIndex + 1),
+          );
+      },
+      onclosetag() {
+        const element = openElements.pop();
+        element?.onClose?.(html, startIndex + parser.startIndex);
+        if (element !== rootElement) return;
+        isRootClosed = true;
+        if (hasRecipeContent(rootScope)) stopParsing();
+      },
     },
-    onclosetag() {
-      openElements.pop()?.onClose?.(startIndex + parser.startIndex);
-      if (openElements.length > 0) return;
-      endIndex = startIndex + parser.endIndex;
-      parser.pause();
-    },
-  });
-  // Hermes copies a slice, so the rest of the page is fed in chunks instead of being sliced per recipe.
+    // Values are decoded when they are mapped, like those of JSON-LD.
+    { decodeEntities: false, detachStrings: false },
+  );
   for (let index = startIndex; index < endIndex; index += CHUNK_LENGTH) {
     parser.write(html.slice(index, index + CHUNK_LENGTH));
   }
   parser.end();
   return { item: rootScope.item, endIndex };
-}
-
-function openElement(
-  parentScope: ItemScope,
-  tagName: string,
-  attributes: Record<string, string>,
-  readContent: (contentEndIndex: number) => string,
-): OpenElement {
-  const { item, depth, openProperties } = parentScope;
-  const scope = 'itemscope' in attributes ? createScope(depth + 1) : parentScope;
-  if (attributes.itemprop === undefined || depth > MAX_ITEM_DEPTH) return { scope };
-
-  const names = [...new Set(attributes.itemprop.split(/\s+/))].filter(
-    (name) => RECIPE_PROPERTIES.has(name) && !openProperties.has(name),
-  );
-  for (const name of names) openProperties.add(name);
-
-  function onClose(contentEndIndex: number): void {
-    for (const name of names) {
-      const text =
-        readAttributeValue(name, tagName, attributes) ?? collapseWhitespace(readContent(contentEndIndex));
-      const value =
-        scope === parentScope ? text : { '@type': attributes.itemtype, '@value': text, ...scope.item };
-      (item[name] ??= []).push(value);
-      openProperties.delete(name);
-    }
-  }
-  return { scope, onClose };
-}
-
-function readAttributeValue(
-  propertyName: string,
-  tagName: string,
-  attributes: Record<string, string>,
-): string | undefined {
-  if (!URL_PROPERTIES.includes(propertyName))
-    return attributes.content ?? (tagName === 'input' ? attributes.value : undefined);
-  // A lazily loaded image has a placeholder in src.
-  return (
-    attributes.content ??
-    attributes['data-lazy-src'] ??
-    attributes['data-src'] ??
-    attributes.src ??
-    attributes.href
-  );
 }
