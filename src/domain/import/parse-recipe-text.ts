@@ -1,13 +1,14 @@
 import type { ImportedRecipe } from './imported-recipe';
 import { limitTitleLength } from './limit-title';
 import { assignSections } from './text/assign-sections';
-import { extractTitle } from './text/extract-title';
-import { joinFragments } from './text/join-lines';
+import { findTitle } from './text/find-title';
+import { joinFragments } from './text/join-fragments';
+import { removeBareNumbers } from './text/list-marker';
 import { readLines } from './text/read-lines';
 import { listLinkUrls, readNotes } from './text/read-notes';
 import { splitInlineSections, splitMethodParagraph } from './text/split-lines';
 import { formatSectionLines } from './text/subheadings';
-import type { TextLine } from './text/text-line';
+import type { Section, TextLine } from './text/text-line';
 
 /** Callers refuse longer text before parsing it. */
 export const PASTED_TEXT_MAX_LENGTH = 200_000;
@@ -16,7 +17,7 @@ function formatSteps(stepLines: TextLine[]): string[] {
   const [firstLine] = stepLines;
   return firstLine && stepLines.length === 1
     ? splitMethodParagraph(firstLine)
-    : formatSectionLines(stepLines);
+    : removeBareNumbers(formatSectionLines(stepLines));
 }
 
 /**
@@ -25,13 +26,17 @@ function formatSteps(stepLines: TextLine[]): string[] {
  */
 export function parseRecipeText(text: string): ImportedRecipe {
   const lines = joinFragments(readLines(text)).flatMap(splitInlineSections);
-  const { title, remainingLines } = extractTitle(lines);
-  const assignedLines = assignSections(remainingLines);
+  const { title, titleIndex } = findTitle(lines);
+  const assignedLines = assignSections(lines.slice(titleIndex + 1));
+  const selectLines = (section: Section): TextLine[] =>
+    assignedLines.filter((line) => line.section === section);
 
-  const ingredientLines = assignedLines.filter((line) => line.section === 'ingredients');
-  const stepLines = assignedLines.filter((line) => line.section === 'steps');
-  const { servings, notes, sourceUrl } = readNotes(assignedLines.filter((line) => line.section === 'notes'));
-  const linkUrls = [...ingredientLines, ...stepLines].flatMap(listLinkUrls);
+  const ingredientLines = selectLines('ingredients');
+  const stepLines = selectLines('steps');
+  const linesBeforeTitle = lines.slice(0, Math.max(titleIndex, 0));
+  const { servings, notes, sourceUrl } = readNotes([...linesBeforeTitle, ...selectLines('notes')]);
+  const titleLines = lines.slice(linesBeforeTitle.length, titleIndex + 1);
+  const linkUrls = [...titleLines, ...ingredientLines, ...stepLines].flatMap(listLinkUrls);
 
   return limitTitleLength({
     title,

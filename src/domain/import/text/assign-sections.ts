@@ -1,23 +1,30 @@
 import { inferSections } from './infer-sections';
 import { isInstruction } from './instruction-wording';
-import { joinWrappedLines } from './join-lines';
+import { joinWrappedLines } from './join-wrapped-lines';
 import { isLongSentence } from './line-shape';
 import { isMetadataLine } from './metadata-lines';
 import { createExactPattern } from './phrase-pattern';
 import { findNamedSection } from './section-headings';
 import { splitBlocks, type Block } from './split-blocks';
+import { formatSubheading, markStepTitles } from './subheadings';
 import { groupLines, type AssignedLine, type Section, type TextLine } from './text-line';
 
 const PLAIN_NOTES_HEADING = createExactPattern(['(?:recipe )?notes?|notizen|remarques|notas|notities']);
 
-const assignToNotes = (line: TextLine): AssignedLine => ({ ...line, section: 'notes' });
+function isPlainNotesHeading(heading: TextLine | null): boolean {
+  return heading !== null && PLAIN_NOTES_HEADING.test(heading.key);
+}
+
+function assignToNotes(line: TextLine): AssignedLine {
+  return { ...line, section: 'notes' };
+}
 
 /** A heading that only names its section is dropped. Any other is kept as a subheading or a note. */
 function assignHeading({ heading, section }: Block): AssignedLine[] {
-  if (heading === null || PLAIN_NOTES_HEADING.test(heading.key)) return [];
+  if (heading === null || isPlainNotesHeading(heading)) return [];
   if (section !== 'notes' && findNamedSection(heading.key) !== null) return [];
   if (section === 'notes' || /\d|^how to/.test(heading.key)) return [assignToNotes(heading)];
-  return [{ ...heading, isEmphasized: true, section }];
+  return [{ ...heading, text: formatSubheading(heading), section }];
 }
 
 /** Moves to notes the prose within a marked ingredient list and the remarks after a marked step list. */
@@ -40,7 +47,7 @@ function separateRemarks(sectionLines: AssignedLine[]): AssignedLine[] {
 
 function assignBlockLines(block: Block, otherSections: Section[]): AssignedLine[] {
   if (block.section === 'notes' && otherSections.length === 0) return block.lines.map(assignToNotes);
-  const lines = joinWrappedLines(block.lines);
+  const lines = joinWrappedLines(markStepTitles(block.lines));
   const contentLines = lines.filter((line) => !isMetadataLine(line));
   const inferredLines = inferSections(contentLines, block.section, otherSections);
   const assignedLines = groupLines(
@@ -59,6 +66,7 @@ function listOtherSections(block: Block, nextBlocks: Block[], knownSections: Set
     case 'steps':
       return ['ingredients'];
     case 'notes':
+      if (isPlainNotesHeading(block.heading)) return [];
       if (nextBlocks.some(({ section }) => section === 'ingredients')) return [];
       return (['ingredients', 'steps'] as const).filter((section) => !knownSections.has(section));
   }

@@ -1,9 +1,11 @@
 import { scoreSections } from './section-scores';
-import { isSubheading } from './subheadings';
+import { isExplicitSubheading, isSubheading } from './subheadings';
 import type { AssignedLine, Section, TextLine } from './text-line';
 
-/** The cost of changing section where the layout shows no break. */
-const MID_PARAGRAPH_COST = 3;
+// A change of section costs less the more clearly the layout shows a break.
+const SAME_PARAGRAPH_COST = 2;
+const SAME_MARKER_COST = 1;
+const SAME_LIST_COST = 9;
 /** The cost of a further ingredient list after steps, as in a recipe that is written part by part. */
 const FURTHER_INGREDIENTS_COST = 8;
 
@@ -14,11 +16,21 @@ interface PathNode {
   previous: PathNode | null;
 }
 
-function getTransitionCost(from: Section, to: Section, isAtBreak: boolean): number {
-  if (from === to) return 0;
+function getTransitionCost(
+  from: Section,
+  to: Section,
+  line: TextLine,
+  previousLine: TextLine | undefined,
+): number {
   if (to === 'notes') return Infinity;
-  if (from === 'steps') return isAtBreak ? FURTHER_INGREDIENTS_COST : Infinity;
-  return isAtBreak ? 0 : MID_PARAGRAPH_COST;
+  // The first line under an ingredients or steps heading belongs to that section.
+  if (previousLine === undefined) return from === 'notes' ? 0 : Infinity;
+  const hasSameMarker = line.listKind === previousLine.listKind && line.listNumber !== 1;
+  if (from === 'steps') {
+    return line.startsParagraph || isExplicitSubheading(line) ? FURTHER_INGREDIENTS_COST : Infinity;
+  }
+  if (hasSameMarker && line.listKind !== null && !line.startsParagraph) return SAME_LIST_COST;
+  return (line.startsParagraph ? 0 : SAME_PARAGRAPH_COST) + (hasSameMarker ? SAME_MARKER_COST : 0);
 }
 
 function findBestPath(paths: PathNode[]): PathNode {
@@ -42,27 +54,22 @@ export function inferSections(
   otherSections: Section[],
 ): AssignedLine[] {
   const candidateSections = [initialSection, ...otherSections];
-  const subheadingFlags = lines.map((line, index) => isSubheading(line, lines[index + 1]));
+  const subheadingFlags = lines.map(isSubheading);
   let paths: PathNode[] = [{ section: initialSection, score: 0, previous: null }];
 
   lines.forEach((line, index) => {
-    const previousLine = lines[index - 1];
     const scores = subheadingFlags[index] ? null : scoreSections(line);
-    const changesLayout = line.startsParagraph || line.listKind !== previousLine?.listKind;
-    // A subheading belongs to the same section as the line after it.
-    const isAtBreak = !subheadingFlags[index - 1] && (changesLayout || scores === null);
-    paths = candidateSections.map((section) =>
-      findBestPath(
-        paths.map((previous) => ({
-          section,
-          score:
-            previous.score +
-            (scores?.[section] ?? 0) -
-            getTransitionCost(previous.section, section, isAtBreak),
-          previous,
-        })),
-      ),
-    );
+    const extendPath = (previous: PathNode, section: Section): PathNode => {
+      let score = previous.score + (scores?.[section] ?? 0);
+      if (section !== previous.section) {
+        // A subheading belongs to the same section as the line after it.
+        score -= subheadingFlags[index - 1]
+          ? Infinity
+          : getTransitionCost(previous.section, section, line, lines[index - 1]);
+      }
+      return { section, score, previous };
+    };
+    paths = candidateSections.map((section) => findBestPath(paths.map((path) => extendPath(path, section))));
   });
 
   const sections = listSections(findBestPath(paths));

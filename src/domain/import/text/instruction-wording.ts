@@ -5,7 +5,7 @@ const ENGLISH_VERBS = `add adjust allow arrange assemble bake baste beat begin b
   crumble crush cut decorate deglaze dice dip discard dissolve divide do dont drain dredge drizzle drop dump dust eat
   enjoy fill finish flatten flip fold form freeze fry garnish gather get give grab grate grease grill grind halve
   heat insert keep knead ladle lay layer leave let lift line lower make marinate mash measure melt microwave mince
-  mix move open pat peel place poach pop pour preheat prepare press prick process pull pulse puree push put reduce
+  mix move open pat peel place poach pop portion pour preheat prep prepare press prick process pull pulse puree push put reduce
   refrigerate reheat remove repeat reserve rest return rinse roll rub saute scatter scoop scrape seal sear season
   separate serve set shake shape shred sieve sift simmer skim slice soak soften spoon spread sprinkle squeeze start
   steam steep stir store strain stuff sweat take taste tear thaw throw tip top toss transfer trim turn use wait

@@ -1,6 +1,7 @@
 import type { TextLine } from './text-line';
 
 export const SHORT_LINE_MAX_WORDS = 6;
+const OPEN_CLAUSE_END = /(?:,| (?:a|an|and|or|the|of|to|with|until|into|for|und|mit|et|de|con|y))$/i;
 
 /** True when `line` ends in a period, an exclamation mark or a question mark. */
 export function endsSentence(line: TextLine): boolean {
@@ -9,6 +10,15 @@ export function endsSentence(line: TextLine): boolean {
 
 export function endsWithColon(line: TextLine): boolean {
   return line.text.endsWith(':');
+}
+
+/** True when `line` ends in a comma, a conjunction, an article or a preposition. */
+export function endsWithOpenClause(line: TextLine): boolean {
+  return OPEN_CLAUSE_END.test(line.text);
+}
+
+export function hasUnclosedParenthesis(line: TextLine): boolean {
+  return line.text.lastIndexOf('(') > line.text.lastIndexOf(')');
 }
 
 /** True for a few words that are not a sentence, such as a name or a heading. */

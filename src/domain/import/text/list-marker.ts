@@ -1,3 +1,5 @@
+import { isHeadingLine } from '@domain/ingredients/heading';
+
 export interface ListItem {
   listKind: 'bullet' | 'number' | null;
   /** The number of a numbered item. */
@@ -7,16 +9,16 @@ export interface ListItem {
   text: string;
 }
 
-const BULLET_PATTERNS = [
-  /[•◦‣⁃∙·●○◉■□▢▪▫◻◼◽◾⬜◆◇▸►▶➤➢➡→⇒☐☑☒✓✔✅❏❑🔸🔹🔘👉\uF0A7\uF0B7]\uFE0F?/u,
-  /\[[ x✓]?\](?!\()/u,
-  /[*+](?= |$)/u,
-  /[-–—](?![-–—])/u,
+const BULLET_SOURCES = [
+  '[•◦‣⁃∙·●○◉■□▢▪▫◻◼◽◾⬜◆◇▸►▶➤➢➡→⇒☐☑☒✓✔✅❏❑🔸🔹🔘👉\uF0A7\uF0B7]\uFE0F?',
+  String.raw`\[[ x✓]?\](?!\()`,
+  '[*+](?= |$)',
+  '[-–—](?![-–—])',
   // An emoji before an amount would hide the amount from the ingredient parser.
-  /\p{Extended_Pictographic}\uFE0F?(?= ?\p{N})/u,
+  String.raw`\p{Extended_Pictographic}\uFE0F?(?= ?\p{N})`,
 ];
 // Bullets can be stacked, as in the Markdown task item "- [ ]".
-const BULLETS = new RegExp(`^(?:(?:${BULLET_PATTERNS.map(({ source }) => source).join('|')}) ?){1,3}`, 'iu');
+const BULLETS = new RegExp(`^(?:(?:${BULLET_SOURCES.join('|')}) ?){1,3}`, 'iu');
 
 const NUMBER_PATTERNS = [
   /^(?:step|schritt|[eé]tape|paso|passo|passaggio|stap) ?#?(\d{1,2})(?: ?[.):–—-]+|(?= |$))/i,
@@ -39,4 +41,11 @@ export function parseListItem(line: string): ListItem {
 /** Returns `line` without its leading bullet, check box, "1." or "Step 1". An amount is kept. */
 export function removeListMarker(line: string): string {
   return parseListItem(line).text;
+}
+
+/** Removes the numbers from "1 Mix", "2 Bake". Only their sequence tells them apart from amounts. */
+export function removeBareNumbers(steps: string[]): string[] {
+  const items = steps.filter((step) => !isHeadingLine(step));
+  const isSequence = items.length > 1 && items.every((item, index) => item.startsWith(`${index + 1} `));
+  return isSequence ? steps.map((step) => step.replace(/^\d+ (?:[-–—] )?/, '')) : steps;
 }

@@ -6,7 +6,9 @@ const KEY_MAX_LENGTH = 120;
 /** Returns the words and numbers of `text`, without case or accents: "🍽 Étape:2" gives "etape 2". */
 export function createPhraseKey(text: string): string {
   const searchText = createSearchText(text.slice(0, KEY_MAX_LENGTH)).replaceAll("'", '');
-  return searchText.match(/\p{L}+|\p{N}+/gu)?.join(' ') ?? '';
+  const key = searchText.match(/\p{L}+|\p{N}+/gu)?.join(' ') ?? '';
+  // The ellipsis prevents a truncated key from matching an exact pattern.
+  return text.length > KEY_MAX_LENGTH ? `${key} …` : key;
 }
 
 /** Returns a pattern for a phrase key that equals one of `alternatives` (regular expression sources). */

@@ -1,24 +1,33 @@
 import type { ImportedRecipe } from '../imported-recipe';
 import { parseServings } from '../parse-servings';
 import { parseWebUrl } from '../web-url';
-import { isServingsPhrase } from './metadata-lines';
+import { isServingsPhrase, isSignOff } from './metadata-lines';
 import { createExactPattern, createPhraseKey } from './phrase-pattern';
+import { findHeadingSection } from './section-headings';
 import type { TextLine } from './text-line';
 
 // "Prep: 10 min | Cook: 20 min | Serves 4"
 const FIELD_SEPARATOR = /[|•·;]|[,.] | [-–—/] (?!\d)| (?=(?:serves|servings|yield) ?:)/i;
-const URL_IN_TEXT = /\b(?:https?:\/\/|www\.)(?:[^ ()<>"]|\([^ ()]*\))+(?<![.,;:!?])/i;
+const URL_IN_TEXT = /\b(?:https?:\/\/|www\.)[^ <>"]*[^ <>".,;:!?]/i;
+const HOME_PAGE_URL = /^(?:https?:\/\/)?[^/]+\/?$/i;
 const SOURCE_LABEL = createExactPattern(['', 'source|link|url|from|quelle|fuente|fonte|bron']);
 const SOURCE_WORDING = /\b(?:source|from|original|based on|via|found|full recipe)\b/;
 
 function findServingsText(line: TextLine): string | undefined {
-  return line.text.split(FIELD_SEPARATOR).find((field) => isServingsPhrase(createPhraseKey(field)));
+  // "Ingredients for 4", "Zutaten (4 Portionen)"
+  const text =
+    findHeadingSection(line) === 'ingredients'
+      ? line.key.replace(/^\S+ /, '').replace(/^for (\d+)$/, 'serves $1')
+      : line.text;
+  return text.split(FIELD_SEPARATOR).find((field) => isServingsPhrase(createPhraseKey(field)));
 }
 
 function findUrl(line: TextLine): string | null {
   const urlText = URL_IN_TEXT.exec(line.text)?.[0] ?? line.linkTargets[0];
   if (urlText === undefined || line.isImage) return null;
-  return parseWebUrl(urlText.replace(/^www\./i, 'https://www.'));
+  // A closing parenthesis belongs to the URL only if the URL also has an opening one.
+  const url = urlText.includes('(') ? urlText : urlText.replace(/\)$/, '');
+  return parseWebUrl(url.replace(/^www\./i, 'https://www.'));
 }
 
 /** True when `line` is one URL with at most a label such as "Source:". */
@@ -28,13 +37,15 @@ function isBareUrl(line: TextLine): boolean {
 
 function findSourceLine(lines: TextLine[]): TextLine | undefined {
   const urlLines = lines.filter((line) => findUrl(line) !== null);
+  // In a signed message, an unlabeled home page is part of the signature.
+  const isSigned = lines.some(isSignOff);
   return (
     urlLines.findLast((line) => SOURCE_WORDING.test(createPhraseKey(line.text.replace(URL_IN_TEXT, '')))) ??
-    urlLines.find(isBareUrl)
+    urlLines.find((line) => isBareUrl(line) && !(isSigned && HOME_PAGE_URL.test(line.text)))
   );
 }
 
-/** Returns the web addresses of the Markdown links in `line`, which its text no longer shows. */
+/** Returns the URLs of the Markdown links in `line`, which its text no longer shows. */
 export function listLinkUrls(line: TextLine): string[] {
   return line.linkTargets.filter((target) => parseWebUrl(target) !== null);
 }

@@ -33,7 +33,7 @@ const SECTION_NAMES: Record<Section, string[]> = {
 };
 
 // "Ingredients for the sauce", "Zutaten für 4 Personen", "Ingredients (serves 4)", "Ingredients 1x 2x 3x"
-const QUALIFIER = '(?:for|fur|pour|para|per|voor|serves|makes|\\d+)(?: \\S+){0,6}';
+const QUALIFIER = '(?:(?:for|fur|pour|para|per|voor|serves|makes)(?: \\S+){1,6}|(?:\\d+ [a-z]+ ?){1,4})';
 const HOW_TO_MAKE_DISH = createExactPattern(['how to make(?: \\S+){1,7}']);
 
 const SECTION_PATTERNS = (['ingredients', 'steps', 'notes'] as const).map((section) => ({
@@ -50,6 +50,7 @@ export function findNamedSection(key: string): Section | null {
 /** Returns the section that `line` opens, or null when it is not a section heading. */
 export function findHeadingSection(line: TextLine): Section | null {
   if (/[^.]\.$/.test(line.text)) return null;
+  if (line.listKind === 'number' && line.headingLevel === null && !line.isEmphasized) return null;
   const namedSection = findNamedSection(line.key);
   if (namedSection !== null || line.listKind !== null) return namedSection;
   if (HOW_TO_MAKE_DISH.test(line.key)) return 'steps';

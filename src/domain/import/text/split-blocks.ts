@@ -1,5 +1,5 @@
 import { isSignOff } from './metadata-lines';
-import { findHeadingSection } from './section-headings';
+import { findHeadingSection, findNamedSection } from './section-headings';
 import type { Section, TextLine } from './text-line';
 
 /** A section heading with the lines up to the next one. The text before the first heading has none. */
@@ -35,7 +35,13 @@ export function splitBlocks(lines: TextLine[]): Block[] {
     // "Storage:" between steps 4 and 5, and "Preparation:" directly under "Steps", are subheadings.
     const interruptsNumbering = (lines[index + 1]?.listNumber ?? 1) > 1 && block.section === 'steps';
     const repeatsSection = block.heading !== null && block.section === section && section !== 'ingredients';
-    if (section === null || interruptsNumbering || repeatsSection) {
+    // In the notes after the steps, "How to make it vegan" is a note.
+    const isNoteTopic =
+      block.section === 'notes' &&
+      blocks.at(-2)?.section === 'steps' &&
+      findNamedSection(line.key) === null &&
+      section === 'steps';
+    if (section === null || interruptsNumbering || repeatsSection || isNoteTopic) {
       block.lines.push(line);
     } else {
       block = { heading: line, section, lines: [] };

@@ -1,3 +1,4 @@
+import { removeListMarker } from './list-marker';
 import { isMetadataLine } from './metadata-lines';
 import { createPhraseKey, createPrefixPattern } from './phrase-pattern';
 import { findLabelSection } from './section-headings';
@@ -50,8 +51,10 @@ function splitAfterLabel(text: string): string[] {
 /** Gives the heading and each item of "Ingredients: 2 eggs, salt. Method: Whisk." a line of its own. */
 export function splitInlineSections(line: TextLine): TextLine[] {
   if (!line.text.includes(':') || line.listKind === 'number' || isMetadataLine(line)) return [line];
-  const parts = splitBeforeLabels(line.text).flatMap(splitAfterLabel);
-  if (parts.length === 1) return [line];
+  const parts = splitBeforeLabels(line.text)
+    .flatMap(splitAfterLabel)
+    .filter((part) => removeListMarker(part) !== '');
+  if (parts.length <= 1) return [line];
   return parts.map((part, index) => {
     const partLine = createTextLine(part, line.startsParagraph && index === 0);
     const isLastPart = index === parts.length - 1;

@@ -1,6 +1,12 @@
 import { isHeadingLine } from '@domain/ingredients/heading';
 
-import { endsSentence, endsWithColon, isShortPhrase, startsWithNumber } from './line-shape';
+import {
+  endsSentence,
+  endsWithColon,
+  endsWithOpenClause,
+  isShortPhrase,
+  startsWithNumber,
+} from './line-shape';
 import { createExactPattern } from './phrase-pattern';
 import type { TextLine } from './text-line';
 
@@ -12,7 +18,7 @@ const PURPOSE_PHRASE = createExactPattern([
 ]);
 const COMPONENT_NAME = createExactPattern([
   '(?:the )?(?:base|batter|cake|crust|dough|dressing|filling|frosting|garnish|glaze|icing|marinade|pastry|sauce|toppings?|assembly)(?: ingredients)?',
-  'teig|fullung|belag|garniture|relleno|impasto|ripieno|recheio|cobertura|deeg|vulling',
+  'teig|fullung|belag|garniture|relleno|impasto|ripieno|massa|recheio|cobertura|deeg|vulling',
 ]);
 
 /** True when the formatting or wording of `line` alone makes it a heading within a section. */
@@ -23,18 +29,36 @@ export function isExplicitSubheading(line: TextLine): boolean {
   return line.headingLevel !== null || line.isEmphasized || PURPOSE_PHRASE.test(line.key);
 }
 
-/** True when `line` is a heading for the group that starts with `nextLine`. */
-export function isSubheading(line: TextLine, nextLine: TextLine | undefined): boolean {
+/** True when `line`, at `index` in `lines`, is a heading for the lines after it. */
+export function isSubheading(line: TextLine, index: number, lines: TextLine[]): boolean {
+  const nextLine = lines[index + 1];
   if (nextLine === undefined) return false;
   if (isExplicitSubheading(line)) return true;
   if (line.listKind !== null || line.hasAmount || startsWithNumber(line) || !isShortPhrase(line))
     return false;
-  return nextLine.listKind !== null || COMPONENT_NAME.test(line.key);
+  const continuesUnmarkedList = !line.startsParagraph && lines[index - 1]?.listKind === null;
+  return COMPONENT_NAME.test(line.key) || (nextLine.listKind !== null && !continuesUnmarkedList);
+}
+
+/** Turns "Step 1: Melt" into a subheading where each numbered line is such a title above its text. */
+export function markStepTitles(lines: TextLine[]): TextLine[] {
+  const numberedCount = lines.filter((line) => line.listKind === 'number').length;
+  const titleCount = lines.filter((line, index) => {
+    const nextLine = lines[index + 1];
+    const precedesText = nextLine?.listKind === null && !isShortPhrase(nextLine);
+    return line.listKind === 'number' && isShortPhrase(line) && !endsWithOpenClause(line) && precedesText;
+  }).length;
+  if (titleCount < 2 || titleCount < numberedCount) return lines;
+  return lines.map((line) =>
+    line.listKind === 'number' ? { ...line, listKind: null, text: formatSubheading(line) } : line,
+  );
+}
+
+export function formatSubheading(line: TextLine): string {
+  return endsWithColon(line) ? line.text : `${line.text}:`;
 }
 
 /** Returns the text of each line of one section, with a colon after each subheading. */
 export function formatSectionLines(lines: TextLine[]): string[] {
-  return lines.map((line, index) =>
-    isSubheading(line, lines[index + 1]) && !endsWithColon(line) ? `${line.text}:` : line.text,
-  );
+  return lines.map((line, index) => (isSubheading(line, index, lines) ? formatSubheading(line) : line.text));
 }

@@ -50,10 +50,10 @@ export function createTextLine(rawLine: string, startsParagraph: boolean): TextL
   };
 }
 
-/** Returns one line with the text of all the lines and the layout of `firstLine`. */
-export function mergeLines(firstLine: TextLine, followingLines: TextLine[]): TextLine {
-  if (followingLines.length === 0) return firstLine;
-  const lines = [firstLine, ...followingLines];
+/** Returns one line with the text of all `lines` and the layout of the first. */
+export function mergeLines(lines: [TextLine, ...TextLine[]]): TextLine {
+  const [firstLine] = lines;
+  if (lines.length === 1) return firstLine;
   const text = lines.map((line) => line.text).join(' ');
   return {
     ...firstLine,

@@ -1,7 +1,7 @@
 import { isInstruction } from './instruction-wording';
-import { endsSentence, endsWithColon, isLongSentence, startsWithNumber } from './line-shape';
+import { endsSentence, isLongSentence, isShortPhrase, startsWithNumber } from './line-shape';
 import { isMetadataLine } from './metadata-lines';
-import { createPrefixPattern } from './phrase-pattern';
+import { createPhraseKey, createPrefixPattern } from './phrase-pattern';
 import { findHeadingSection, findNamedSection } from './section-headings';
 import type { TextLine } from './text-line';
 
@@ -17,9 +17,10 @@ const NUMBERED_NAME = createPrefixPattern([
   '\\d+ (?:min|minutes?|hour|ingredients?|layer|bean|cheese|spice|pot|pan|bowl)',
 ]);
 
-interface TitleExtraction {
+interface TitleMatch {
   title: string;
-  remainingLines: TextLine[];
+  /** The index of the line that holds only the title, or -1 when the title is missing or merely mentioned. */
+  titleIndex: number;
 }
 
 function isName(line: TextLine): boolean {
@@ -73,8 +74,40 @@ function startsList(line: TextLine, index: number): boolean {
   return section !== null && section !== 'notes' && !(index === 0 && line.key.startsWith('how to make '));
 }
 
-/** Finds the title. A line that holds only the title is removed; one that merely mentions it remains. */
-export function extractTitle(lines: TextLine[]): TitleExtraction {
+/** After an introduction, only a few words that start a paragraph are taken for the title. */
+function isTitleParagraph(line: TextLine): boolean {
+  return line.startsParagraph && isName(line) && isShortPhrase(line);
+}
+
+function findMarkedTitle(headerLines: TextLine[], leadingLines: TextLine[]): TextLine | undefined {
+  return (
+    leadingLines.find((line) => TITLE_LABEL.test(line.text)) ??
+    leadingLines.find((line) => line.headingLevel === 1) ??
+    findPageTitle(headerLines)
+  );
+}
+
+function findPlainTitle(leadingLines: TextLine[]): TextLine | undefined {
+  const [firstLine] = leadingLines;
+  return firstLine && isName(firstLine) ? firstLine : (leadingLines.find(isTitleParagraph) ?? firstLine);
+}
+
+/** A line replaces `mentionedTitle` if it stands alone or repeats a word of it. Otherwise it may be "Salt". */
+function findMessageTitle(
+  lines: TextLine[],
+  leadingLines: TextLine[],
+  mentionedTitle: string,
+): TextLine | undefined {
+  const line = leadingLines.find(isTitleParagraph);
+  if (!line) return undefined;
+  const nextLine = lines[lines.indexOf(line) + 1];
+  const isStandalone = nextLine === undefined || nextLine.startsParagraph || isMetadataLine(nextLine);
+  const mentionedWords = createPhraseKey(mentionedTitle).split(' ');
+  return isStandalone || line.key.split(' ').some((word) => mentionedWords.includes(word)) ? line : undefined;
+}
+
+/** Finds the title among the lines before the ingredients, or else in the subject or wording of a message. */
+export function findTitle(lines: TextLine[]): TitleMatch {
   const firstHeading = lines.find(startsList);
   const headerLines = firstHeading ? lines.slice(0, lines.indexOf(firstHeading)) : lines;
   const endsAtIngredients = firstHeading !== undefined && findHeadingSection(firstHeading) === 'ingredients';
@@ -84,28 +117,13 @@ export function extractTitle(lines: TextLine[]): TitleExtraction {
     findFirstCapture(headerLines.filter(isMetadataLine), NAMED_RECIPE);
 
   const titleLine =
-    headerLines.find((line) => TITLE_LABEL.test(line.text)) ??
-    leadingLines.find((line) => line.headingLevel === 1) ??
-    findPageTitle(headerLines) ??
-    leadingLines.find(
-      (line, index) => isName(line) && isStandalone(line, index, leadingLines, mentionedTitle),
-    ) ??
-    (mentionedTitle === undefined ? leadingLines[0] : undefined);
-
-  if (!titleLine) return { title: mentionedTitle ?? '', remainingLines: lines };
-  const title = TITLE_LABEL.exec(titleLine.text)?.[1] ?? titleLine.text;
+    findMarkedTitle(headerLines, leadingLines) ??
+    (mentionedTitle
+      ? findMessageTitle(headerLines, leadingLines, mentionedTitle)
+      : findPlainTitle(leadingLines));
+  if (!titleLine) return { title: mentionedTitle ?? '', titleIndex: -1 };
   return {
-    title: endsWithColon(titleLine) ? title.slice(0, -1).trim() : title,
-    remainingLines: lines.filter((line) => line !== titleLine),
+    title: (TITLE_LABEL.exec(titleLine.text)?.[1] ?? titleLine.text).replace(/ ?:$|(?<!\.)\.$/, ''),
+    titleIndex: lines.indexOf(titleLine),
   };
-}
-
-function isStandalone(
-  line: TextLine,
-  index: number,
-  leadingLines: TextLine[],
-  mentionedTitle: string | undefined,
-): boolean {
-  if (index === 0 && mentionedTitle === undefined) return true;
-  return !endsSentence(line) && line.wordCount <= 8 && (index === 0 || line.startsParagraph);
 }
