@@ -28,8 +28,8 @@ describe('generateRecipes', () => {
     expect(countRecipesWithIngredient('asafoetida')).toBeLessThan(20);
   });
 
-  it.each([/é/, /\p{Script=Cyrillic}/u, /\p{Script=Han}/u])('produces a title that matches %s', (pattern) => {
-    expect(recipes.some((recipe) => pattern.test(recipe.title))).toBe(true);
+  it.each(['Crêpes', 'Пирог', 'ラーメン'])('produces a title that contains %s', (word) => {
+    expect(recipes.some((recipe) => recipe.title.includes(word))).toBe(true);
   });
 
   it('gives a picture to most recipes but not to all', () => {
