@@ -55,8 +55,9 @@ export function analyzeLine(rawText: string): AnalyzedLine | null {
   if (!mainGroup || (!isLeading && !isTrailingMeasure(tokens, mainGroup, groups.length))) return null;
 
   const isContainerSize = precedesContainer(tokens, mainGroup.last);
-  const furtherAmounts = isLeading && groups.length > 1 ? findFurtherAmounts(tokens, groups) : [];
-  const scalableAmounts = isContainerSize ? furtherAmounts : mainGroup.amounts.concat(furtherAmounts);
+  let scalableAmounts = isContainerSize ? [] : mainGroup.amounts;
+  if (isLeading && groups.length > 1)
+    scalableAmounts = scalableAmounts.concat(findFurtherAmounts(tokens, groups));
   if (mainGroup.first.isDoubtful || scalableAmounts.some((amount) => amount.isDoubtful)) return null;
 
   return {

@@ -1,4 +1,5 @@
 import { analyzeLine, type AnalyzedLine } from './analyze-line';
+import { parseSimpleLine } from './parse-simple-line';
 import type { ParsedIngredient } from './parsed-ingredient';
 import { skipBackward, skipForward } from './tokenize';
 import { APPROXIMATION_WORDS, CLOSING_BRACKETS, createWordSet, OPENING_BRACKETS } from './vocabulary';
@@ -18,6 +19,9 @@ function extractItem({ rawText, tokens, mainGroup, position }: AnalyzedLine): st
 
 /** Reads the first amount of an ingredient line. A missing or doubtful amount is never guessed. */
 export function parseIngredientLine(rawText: string): ParsedIngredient {
+  const simpleIngredient = parseSimpleLine(rawText);
+  if (simpleIngredient) return simpleIngredient;
+
   const line = analyzeLine(rawText);
   if (!line) return { quantity: null, quantityMax: null, unit: null, item: rawText.trim(), parsed: false };
 

@@ -103,7 +103,8 @@ export function readAmounts(tokens: Token[]): Amount[] {
   let index = hasListNumber(tokens) ? 2 : 0;
   while (index < tokens.length) {
     const startIndex = index++;
-    const min = tokens[startIndex]?.kind === 'word' ? null : readNumber(tokens, startIndex);
+    const kind = tokens[startIndex]?.kind;
+    const min = kind === 'word' || kind === 'symbol' ? null : readNumber(tokens, startIndex);
     if (!min) continue;
 
     const max = readRangeEnd(tokens, min);

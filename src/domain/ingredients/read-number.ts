@@ -1,4 +1,4 @@
-import { getText, isJoiningHyphen, type Token } from './tokenize';
+import { isJoiningHyphen, type Token } from './tokenize';
 
 /** A number in a text. `start` and `end` are character offsets; `endIndex` is the next token's index. */
 export interface NumberMatch {
@@ -13,7 +13,8 @@ const MAX_DENOMINATOR = 64;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function parseDecimal(text: string): number {
-  return THOUSANDS_PATTERN.test(text) ? NaN : Number(text.replace(',', '.'));
+  if (text.length >= '1,000'.length && THOUSANDS_PATTERN.test(text)) return NaN;
+  return Number(text.replace(',', '.'));
 }
 
 function divideFraction(numerator: number, denominator: number): number {
@@ -35,7 +36,7 @@ function readFraction(tokens: Token[], index: number): NumberMatch | null {
       endIndex: index + 1,
     };
   }
-  if (token?.kind !== 'number' || getText(tokens, index + 1) !== '/') return null;
+  if (token?.kind !== 'number' || tokens[index + 1]?.text !== '/') return null;
   const denominator = tokens[index + 2];
   if (denominator?.kind !== 'number') return null;
   const value = divideFraction(Number(token.text), Number(denominator.text));
@@ -44,9 +45,13 @@ function readFraction(tokens: Token[], index: number): NumberMatch | null {
 
 /** Reads the fraction of a mixed number, which follows a space, a hyphen, "and" or "&". */
 function readFractionPart(tokens: Token[], index: number): NumberMatch | null {
-  const text = getText(tokens, index);
-  const hasJoiner = text === 'and' || text === '&' || text === '+' || isJoiningHyphen(tokens, index);
-  return readFraction(tokens, hasJoiner ? index + 1 : index);
+  const token = tokens[index];
+  if (!token) return null;
+  const { kind, text } = token;
+  if (kind === 'number' || kind === 'fraction') return readFraction(tokens, index);
+  const isJoiner =
+    text === '-' ? isJoiningHyphen(tokens, index) : text === 'and' || text === '&' || text === '+';
+  return isJoiner ? readFraction(tokens, index + 1) : null;
 }
 
 /** Reads the integer, decimal, fraction or mixed number that starts at `index`. */

@@ -10,6 +10,10 @@ export interface Token {
 
 type CharacterClass = Token['kind'] | 'space' | 'scriptDigit';
 
+const SPACE_CODE = 0x20;
+const LOWER_A_CODE = 0x61;
+const LOWER_Z_CODE = 0x7a;
+
 const SYMBOL_VARIANTS = new Map([
   ...Array.from('‐‑‒–—―−', (dash) => [dash, '-'] as const),
   ['∕', '/'],
@@ -56,37 +60,54 @@ function foldVariants(rawText: string): string {
   return SYMBOL_VARIANTS.get(rawText) ?? rawText.normalize('NFKC').replace('⁄', '/');
 }
 
-/** Splits `text` into tokens in one pass. Whitespace produces no token. */
+/** Reads the token that starts at the character offset `start`. Returns null for whitespace. */
+function readToken(text: string, start: number): Token | null {
+  let tokenClass = getCharacterClass(text, start);
+  if (tokenClass === 'space') return null;
+  if (tokenClass === 'symbol' && isLeadingDecimalPoint(text, start)) tokenClass = 'number';
+
+  let isAscii = text.charCodeAt(start) < ASCII_CLASSES.length;
+  let end = start + 1;
+  const maxEnd = tokenClass === 'symbol' || tokenClass === 'fraction' ? end : text.length;
+  for (; end < maxEnd; end++) {
+    const asciiClass = ASCII_CLASSES[text.charCodeAt(end)];
+    if (asciiClass === tokenClass) continue;
+    if (tokenClass === 'number' && asciiClass === 'symbol' && isSeparatorBeforeDigit(text, end)) continue;
+    if (asciiClass !== undefined || classifyCharacter(text.charAt(end)) !== tokenClass) break;
+    isAscii = false;
+  }
+
+  const rawText = text.slice(start, end);
+  const foldedText = (isAscii ? rawText : foldVariants(rawText)).toLowerCase();
+  return {
+    kind: tokenClass === 'scriptDigit' ? 'number' : tokenClass,
+    text: foldedText,
+    rawText,
+    start,
+    end,
+  };
+}
+
+/** Splits `text` into tokens in linear time. Whitespace produces no token. */
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   const { length } = text;
-  let end = 0;
-  while (end < length) {
-    const start = end++;
-    const asciiClass = ASCII_CLASSES[text.charCodeAt(start)];
-    let tokenClass = asciiClass ?? classifyCharacter(text.charAt(start));
-    if (tokenClass === 'space') continue;
-    if (tokenClass === 'symbol' && isLeadingDecimalPoint(text, start)) tokenClass = 'number';
+  let start = 0;
+  while (start < length) {
+    let end = start;
+    let code = text.charCodeAt(end);
+    while (code >= LOWER_A_CODE && code <= LOWER_Z_CODE) code = text.charCodeAt(++end);
 
-    let isAscii = asciiClass !== undefined;
-    const isSingleCharacter = tokenClass === 'symbol' || tokenClass === 'fraction';
-    for (; !isSingleCharacter && end < length; end++) {
-      const nextClass = ASCII_CLASSES[text.charCodeAt(end)];
-      if (nextClass === tokenClass || (tokenClass === 'number' && isSeparatorBeforeDigit(text, end)))
-        continue;
-      if (nextClass !== undefined || classifyCharacter(text.charAt(end)) !== tokenClass) break;
-      isAscii = false;
+    // Most tokens are a lower-case ASCII word before a space, which needs no classification or folding.
+    if (code === SPACE_CODE || end === length) {
+      const word = text.slice(start, end);
+      if (word !== '') tokens.push({ kind: 'word', text: word, rawText: word, start, end });
+      start = end + 1;
+    } else {
+      const token = readToken(text, start);
+      if (token) tokens.push(token);
+      start = token?.end ?? start + 1;
     }
-
-    const rawText = text.slice(start, end);
-    const kind = tokenClass === 'scriptDigit' ? 'number' : tokenClass;
-    tokens.push({
-      kind,
-      text: (isAscii ? rawText : foldVariants(rawText)).toLowerCase(),
-      rawText,
-      start,
-      end,
-    });
   }
   return tokens;
 }
@@ -114,7 +135,7 @@ export function isJoiningHyphen(tokens: Token[], index: number): boolean {
 /** Returns the first index from `index` upward whose token is not in `skippedTexts`. */
 export function skipForward(tokens: Token[], index: number, skippedTexts: ReadonlySet<string>): number {
   let nextIndex = index;
-  while (skippedTexts.has(getText(tokens, nextIndex))) nextIndex++;
+  while (skippedTexts.has(tokens[nextIndex]?.text ?? '')) nextIndex++;
   return nextIndex;
 }
 

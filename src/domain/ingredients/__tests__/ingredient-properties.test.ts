@@ -3,8 +3,10 @@ import { convertTemperatures } from '../convert-temperatures';
 import { formatIngredientLine } from '../format-ingredient-line';
 import { isFlaggedLine } from '../heading';
 import { parseIngredientLine } from '../parse-ingredient-line';
+import { parseSimpleLine } from '../parse-simple-line';
 import { joinSegments } from '../segments';
 import { UNIT_SYSTEMS } from '../unit-system';
+import { UNIT_BY_SPELLING } from '../units';
 
 const PARAMETERS = { seed: 1, numRuns: 2000 };
 
@@ -81,6 +83,25 @@ describe('ingredient lines', () => {
       fc.property(arbitraryText, (rawText) => {
         const { quantity, parsed } = parseIngredientLine(rawText);
         expect(quantity !== null && quantity > 0 && Number.isFinite(quantity)).toBe(parsed);
+      }),
+      PARAMETERS,
+    );
+  });
+
+  it('parses a simple line the same on the fast path and in the full analysis', () => {
+    const simpleLine = fc
+      .tuple(
+        fc.constantFrom('1', '40', '250', '2/3', '3/2', '1 1/2', '1 3/2'),
+        fc.constantFrom(...UNIT_BY_SPELLING.keys()),
+        fc.constantFrom('rye', 'of rye', 'can corn', 'each', 'per person', 'plus extra'),
+        fc.string({ maxLength: 6 }),
+      )
+      .map((parts) => parts.join(' '))
+      .filter((rawText) => parseSimpleLine(rawText) !== null);
+    fc.assert(
+      fc.property(simpleLine, (rawText) => {
+        // A leading space keeps a line off the fast path.
+        expect(parseSimpleLine(rawText)).toEqual(parseIngredientLine(` ${rawText}`));
       }),
       PARAMETERS,
     );
