@@ -3,15 +3,23 @@ import { limitTitleLength } from './limit-title';
 import { assignSections } from './text/assign-sections';
 import { findTitle } from './text/find-title';
 import { joinFragments } from './text/join-fragments';
+import { isCommaList } from './text/line-shape';
 import { removeBareNumbers } from './text/list-marker';
 import { readLines } from './text/read-lines';
 import { listLinkUrls, readNotes } from './text/read-notes';
-import { splitInlineSections, splitMethodParagraph } from './text/split-lines';
+import { splitIngredientList, splitInlineSections, splitMethodParagraph } from './text/split-lines';
 import { formatSectionLines } from './text/subheadings';
 import type { Section, TextLine } from './text/text-line';
 
 /** Callers refuse longer text before parsing it. */
 export const PASTED_TEXT_MAX_LENGTH = 200_000;
+
+function formatIngredients(ingredientLines: TextLine[]): string[] {
+  const [firstLine] = ingredientLines;
+  return firstLine && ingredientLines.length === 1 && isCommaList(firstLine)
+    ? splitIngredientList(firstLine.text)
+    : formatSectionLines(ingredientLines);
+}
 
 function formatSteps(stepLines: TextLine[]): string[] {
   const [firstLine] = stepLines;
@@ -41,7 +49,7 @@ export function parseRecipeText(text: string): ImportedRecipe {
   return limitTitleLength({
     title,
     servings,
-    ingredients: formatSectionLines(ingredientLines),
+    ingredients: formatIngredients(ingredientLines),
     steps: formatSteps(stepLines),
     notes: [notes, ...linkUrls].join('\n').trim(),
     sourceUrl,

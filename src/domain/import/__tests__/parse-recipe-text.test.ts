@@ -62,6 +62,11 @@ describe('sections', () => {
     expect(ingredients).toEqual(['1,5 dl milk', '1 onion, finely chopped', 'flour (plain, fine)']);
   });
 
+  it('splits an ingredient list that is one line without a heading', () => {
+    const { ingredients } = parseRecipeText('Fried rice\nrice, 2 eggs, peas, soy sauce\nFry it all.');
+    expect(ingredients).toEqual(['rice', '2 eggs', 'peas', 'soy sauce']);
+  });
+
   it.each(['nutritional yeast', 'Total 2% yogurt', '200 g chocolate*'])(
     'keeps %s as an ingredient',
     (line) => {
@@ -71,6 +76,17 @@ describe('sections', () => {
 });
 
 describe('steps', () => {
+  it('joins hard-wrapped steps although one line is not wrapped', () => {
+    const steps = [
+      'Put the potatoes into cold water and boil about\n8 minutes.',
+      'Drain them and shake the pan until they turn\nfluffy.',
+      'Roast them in very hot fat, turning once, until they are crisp and golden.',
+    ];
+    expect(parseRecipeText(`Method\n${steps.join('\n\n')}`).steps).toEqual(
+      steps.map((step) => step.replace('\n', ' ')),
+    );
+  });
+
   it.each([
     [
       'joins a hard-wrapped numbered step',

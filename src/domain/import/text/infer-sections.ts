@@ -6,6 +6,8 @@ import type { AssignedLine, Section, TextLine } from './text-line';
 const SAME_PARAGRAPH_COST = 2;
 const SAME_MARKER_COST = 1;
 const SAME_LIST_COST = 9;
+/** The cost of steps that no ingredient list precedes. */
+const MISSING_INGREDIENTS_COST = 1.25;
 /** The cost of a further ingredient list after steps, as in a recipe that is written part by part. */
 const FURTHER_INGREDIENTS_COST = 8;
 
@@ -16,21 +18,25 @@ interface PathNode {
   previous: PathNode | null;
 }
 
+function getLayoutCost(line: TextLine, previousLine: TextLine | undefined): number {
+  if (previousLine === undefined) return 0;
+  const hasSameMarker = line.listKind === previousLine.listKind && line.listNumber !== 1;
+  if (hasSameMarker && line.listKind !== null && !line.startsParagraph) return SAME_LIST_COST;
+  return (line.startsParagraph ? 0 : SAME_PARAGRAPH_COST) + (hasSameMarker ? SAME_MARKER_COST : 0);
+}
+
 function getTransitionCost(
   from: Section,
   to: Section,
   line: TextLine,
   previousLine: TextLine | undefined,
 ): number {
-  if (to === 'notes') return Infinity;
-  // The first line under an ingredients or steps heading belongs to that section.
-  if (previousLine === undefined) return from === 'notes' ? 0 : Infinity;
-  const hasSameMarker = line.listKind === previousLine.listKind && line.listNumber !== 1;
-  if (from === 'steps') {
-    return line.startsParagraph || isExplicitSubheading(line) ? FURTHER_INGREDIENTS_COST : Infinity;
-  }
-  if (hasSameMarker && line.listKind !== null && !line.startsParagraph) return SAME_LIST_COST;
-  return (line.startsParagraph ? 0 : SAME_PARAGRAPH_COST) + (hasSameMarker ? SAME_MARKER_COST : 0);
+  if (from === 'notes')
+    return getLayoutCost(line, previousLine) + (to === 'steps' ? MISSING_INGREDIENTS_COST : 0);
+  // Notes are inferred only as an introduction, and the first line under a heading belongs to its section.
+  if (to === 'notes' || previousLine === undefined) return Infinity;
+  if (to === 'steps') return getLayoutCost(line, previousLine);
+  return line.startsParagraph || isExplicitSubheading(line) ? FURTHER_INGREDIENTS_COST : Infinity;
 }
 
 function findBestPath(paths: PathNode[]): PathNode {

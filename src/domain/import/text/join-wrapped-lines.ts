@@ -8,7 +8,6 @@ import {
   startsWithNumber,
 } from './line-shape';
 import { isMetadataLine } from './metadata-lines';
-import { findHeadingSection } from './section-headings';
 import { isExplicitSubheading } from './subheadings';
 import { groupLines, mergeLines, type TextLine } from './text-line';
 
@@ -19,15 +18,21 @@ const WRAP_WIDTH_TOLERANCE = 0.9;
 
 /** Returns the column at which `lines` may have been hard-wrapped, or Infinity. */
 function estimateWrapWidth(lines: TextLine[]): number {
-  const maxWidth = lines
+  const [maxWidth = 0, secondWidth = 0, thirdWidth = 0] = lines
     .filter((line) => !isMetadataLine(line))
-    .reduce((maximum, line) => Math.max(maximum, line.width), 0);
-  return maxWidth >= WRAP_WIDTH_MIN && maxWidth <= WRAP_WIDTH_MAX ? maxWidth : Infinity;
+    .map((line) => line.width)
+    .sort((first, second) => second - first);
+  // One line that was left unwrapped does not move a margin on which the next widest lines agree.
+  const isOutlier =
+    secondWidth < maxWidth * WRAP_WIDTH_TOLERANCE &&
+    thirdWidth >= Math.max(secondWidth * WRAP_WIDTH_TOLERANCE, WRAP_WIDTH_MIN);
+  const width = isOutlier ? secondWidth : maxWidth;
+  return width >= WRAP_WIDTH_MIN && width <= WRAP_WIDTH_MAX ? width : Infinity;
 }
 
 function reachesMargin(line: TextLine, nextLine: TextLine, wrapWidth: number): boolean {
   const [nextWord = ''] = nextLine.text.split(' ', 1);
-  return line.width + 1 + nextWord.length > wrapWidth * WRAP_WIDTH_TOLERANCE;
+  return line.width <= wrapWidth && line.width + 1 + nextWord.length > wrapWidth * WRAP_WIDTH_TOLERANCE;
 }
 
 function canContinue(line: TextLine, nextLine: TextLine): boolean {
@@ -81,11 +86,12 @@ function continuesParagraph(lineBreak: LineBreak): boolean {
   );
 }
 
-/** The widest line of a text always reaches the margin, also when it is the last ingredient. */
-function startsFirstStep({ firstLine, previousLine, line }: LineBreak): boolean {
-  if (previousLine !== firstLine || firstLine.listKind === 'number' || endsWithOpenClause(firstLine))
-    return false;
-  return isInstruction(line.key) && !isInstruction(firstLine.key);
+/** The widest line of a text always reaches the margin, also when it is a whole ingredient or step. */
+function startsNewStep({ firstLine, previousLine, line, isTextWrapped }: LineBreak): boolean {
+  const mayBeComplete =
+    previousLine === firstLine && firstLine.listKind !== 'number' && !endsWithOpenClause(firstLine);
+  const isWrappedStep = isTextWrapped && isInstruction(firstLine.key);
+  return mayBeComplete && !isWrappedStep && isInstruction(line.key);
 }
 
 /** Joins the lines of each hard-wrapped paragraph or list item. */
@@ -107,7 +113,7 @@ export function joinWrappedLines(lines: TextLine[]): TextLine[] {
       isTextWrapped,
       precedesNumberedItem: index < lastNumberedIndex,
     };
-    if (!canContinue(previousLine, line) || startsFirstStep(lineBreak)) return true;
+    if (!canContinue(previousLine, line) || startsNewStep(lineBreak)) return true;
     return !(firstLine.listKind === null ? continuesParagraph(lineBreak) : continuesListItem(lineBreak));
   });
   return groups.map(mergeLines);

@@ -1,5 +1,5 @@
 import { isInstruction } from './instruction-wording';
-import { endsSentence, SHORT_LINE_MAX_WORDS, startsWithNumber } from './line-shape';
+import { endsSentence, isCommaList, SHORT_LINE_MAX_WORDS, startsWithNumber } from './line-shape';
 import { createPrefixPattern } from './phrase-pattern';
 import type { Section, TextLine } from './text-line';
 
@@ -28,7 +28,9 @@ function startsWithAmount(line: TextLine): boolean {
 }
 
 function hasIngredientWording(line: TextLine): boolean {
-  return (line.hasAmount || INGREDIENT_REMARK.test(line.key)) && !isInstructionLine(line);
+  return (
+    (line.hasAmount || isCommaList(line) || INGREDIENT_REMARK.test(line.key)) && !isInstructionLine(line)
+  );
 }
 
 /** Words in parentheses are not counted, because a remark does not make an ingredient line prose. */

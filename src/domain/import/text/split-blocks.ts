@@ -22,30 +22,38 @@ function demoteArticleBlocks(blocks: Block[]): Block[] {
   const cardIndex = blocks.findIndex(isIngredientList);
   const cardHeading = blocks[cardIndex]?.heading;
   const hasCardSteps = blocks.slice(cardIndex).some((block) => block.section === 'steps');
+  // "Ingredients for the sauce" starts a further part of the recipe, not a card.
   if (!cardHeading || !hasCardSteps || /^\S+ for /.test(cardHeading.key)) return blocks;
   return blocks.map((block, index) => (index < cardIndex ? { ...block, section: 'notes' } : block));
 }
 
+/** True when `heading`, which names `section`, is only a line within the last of `blocks`. */
+function isNestedHeading(
+  heading: TextLine,
+  section: Section,
+  nextLine: TextLine | undefined,
+  blocks: Block[],
+): boolean {
+  const block = blocks.at(-1);
+  if (!block?.heading) return false;
+  // "Storage:" between steps 4 and 5
+  if (block.section === 'steps' && (nextLine?.listNumber ?? 1) > 1) return true;
+  // "Preparation:" under "Steps"
+  if (block.section === section) return section !== 'ingredients';
+  // "How to make it vegan" in the notes after the steps
+  const isInFinalNotes = block.section === 'notes' && blocks.at(-2)?.section === 'steps';
+  return isInFinalNotes && section === 'steps' && findNamedSection(heading.key) === null;
+}
+
 /** Splits `lines` at each section heading and at the sign-off of a message. */
 export function splitBlocks(lines: TextLine[]): Block[] {
-  let block: Block = { heading: null, section: 'notes', lines: [] };
-  const blocks = [block];
+  const blocks: Block[] = [{ heading: null, section: 'notes', lines: [] }];
   lines.forEach((line, index) => {
     const section = isSignOff(line) ? 'notes' : findHeadingSection(line);
-    // "Storage:" between steps 4 and 5, and "Preparation:" directly under "Steps", are subheadings.
-    const interruptsNumbering = (lines[index + 1]?.listNumber ?? 1) > 1 && block.section === 'steps';
-    const repeatsSection = block.heading !== null && block.section === section && section !== 'ingredients';
-    // In the notes after the steps, "How to make it vegan" is a note.
-    const isNoteTopic =
-      block.section === 'notes' &&
-      blocks.at(-2)?.section === 'steps' &&
-      findNamedSection(line.key) === null &&
-      section === 'steps';
-    if (section === null || interruptsNumbering || repeatsSection || isNoteTopic) {
-      block.lines.push(line);
+    if (section === null || isNestedHeading(line, section, lines[index + 1], blocks)) {
+      blocks.at(-1)?.lines.push(line);
     } else {
-      block = { heading: line, section, lines: [] };
-      blocks.push(block);
+      blocks.push({ heading: line, section, lines: [] });
     }
   });
   return demoteArticleBlocks(blocks);

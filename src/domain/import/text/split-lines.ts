@@ -14,9 +14,10 @@ const ITEM_MODIFIER = createPrefixPattern([
   '(?:at )?room temperature|optional|to taste|to serve|for|plus|or|cut',
 ]);
 
-function splitIngredientList(text: string): string[] {
+/** Splits `text` at the commas between items. A modifier such as "finely chopped" stays with its item. */
+export function splitIngredientList(text: string): string[] {
   const items: string[][] = [];
-  for (const part of text.replace(/\.$/, '').split(ITEM_SEPARATOR)) {
+  for (const part of text.replace(/\.$/, '').split(ITEM_SEPARATOR).filter(Boolean)) {
     const lastItem = items.at(-1);
     if (lastItem && ITEM_MODIFIER.test(createPhraseKey(part))) lastItem.push(part);
     else items.push([part]);
