@@ -1,5 +1,5 @@
-import { RECIPE_TITLE_MAX_LENGTH } from '../recipes/recipe';
-import { truncateText } from '../text/character-count';
+import { RECIPE_TITLE_MAX_LENGTH } from '@domain/recipes/recipe';
+import { truncateText } from '@domain/text/character-count';
 import type { ImportedRecipe } from './imported-recipe';
 
 /** Shortens a title over RECIPE_TITLE_MAX_LENGTH and puts its full text at the start of the notes. */

@@ -1,9 +1,9 @@
-import { readNumber } from '../ingredients/read-number';
-import { readUnit } from '../ingredients/read-unit';
-import { getText, tokenizeText, type Token } from '../ingredients/tokenize';
-import { UNITS } from '../ingredients/units';
-import { SERVINGS_MAX, SERVINGS_MIN } from '../recipes/recipe';
-import { collapseWhitespace, createSearchText } from '../text/normalize-text';
+import { readNumber } from '@domain/ingredients/read-number';
+import { readUnit } from '@domain/ingredients/read-unit';
+import { getText, tokenizeText, type Token } from '@domain/ingredients/tokenize';
+import { UNITS } from '@domain/ingredients/units';
+import { SERVINGS_MAX, SERVINGS_MIN } from '@domain/recipes/recipe';
+import { collapseWhitespace, createSearchText } from '@domain/text/normalize-text';
 
 interface ParsedServings {
   servings: number | null;

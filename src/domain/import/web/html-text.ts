@@ -1,7 +1,7 @@
 import { decodeHTMLAttribute } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 
-import { collapseWhitespace } from '../../text/normalize-text';
+import { collapseWhitespace } from '@domain/text/normalize-text';
 
 /** Sites encode text that is already encoded, as in "&amp;#39;" and "&amp;lt;p&amp;gt;". */
 const MAX_DECODING_PASSES = 3;

@@ -2,6 +2,7 @@ import type { ImportedRecipe } from '../imported-recipe';
 import { limitTitleLength } from '../limit-title';
 import { parseServings } from '../parse-servings';
 import { parseWebUrl } from '../web-url';
+import { markIngredientHeadings } from './mark-headings';
 import { readIngredients } from './read-ingredients';
 import { readSteps } from './read-steps';
 import {
@@ -21,11 +22,12 @@ import { readText } from './schema-text';
 export function mapSchemaRecipe(recipe: SchemaNode): ImportedRecipe {
   const { servings, note } = parseServings(findValues(recipe, 'recipeYield', 'yield').map(readYield));
   const title = readText(findValues(recipe, 'name'), findValues(recipe, 'headline'));
+  const ingredients = readIngredients(findValues(recipe, ...INGREDIENT_PROPERTIES));
   const steps = readSteps(findValues(recipe, ...INSTRUCTION_PROPERTIES));
   return limitTitleLength({
     title,
     servings,
-    ingredients: readIngredients(findValues(recipe, ...INGREDIENT_PROPERTIES)),
+    ingredients: markIngredientHeadings(ingredients, steps),
     // Instructions that were copied from the page's body can start with its title.
     steps: steps.length > 1 && steps[0] === title ? steps.slice(1) : steps,
     notes: note ?? '',

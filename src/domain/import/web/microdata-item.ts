@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../../text/normalize-text';
+import { collapseWhitespace } from '@domain/text/normalize-text';
 import { INGREDIENT_PROPERTIES, INSTRUCTION_PROPERTIES } from './schema-node';
 
 type Attributes = Record<string, string>;

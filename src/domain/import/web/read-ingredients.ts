@@ -1,6 +1,4 @@
 import { parseListItem } from '../text/list-marker';
-import { formatSubheading, isSubheading } from '../text/subheadings';
-import { createTextLine } from '../text/text-line';
 import { isSchemaNode, listValues } from './schema-node';
 import { prependHeading, readLines, readText } from './schema-text';
 
@@ -13,22 +11,13 @@ export function readIngredients(property: unknown): string[] {
   const values = listValues(property);
   const isOneString = values.length === 1 && typeof values[0] === 'string';
   const lines = isOneString ? splitIngredientList(readLines(values)) : values.flatMap(readListEntry);
-  return markHeadings(lines.map(removeBullet).filter(Boolean));
+  return lines.map(removeBullet).filter(Boolean);
 }
 
 /** A list number is kept, because the "2." of "2. eggs" may be the amount. */
 function removeBullet(line: string): string {
   const { listKind, text } = parseListItem(line);
   return listKind === 'bullet' ? text : line;
-}
-
-/** Sites list a heading such as "For the sauce" as if it were an ingredient. */
-function markHeadings(lines: string[]): string[] {
-  const textLines = lines.map((line) => createTextLine(line, false));
-  return lines.map((line, index) => {
-    const textLine = textLines[index];
-    return textLine && isSubheading(textLine, index, textLines) ? formatSubheading(textLine) : line;
-  });
 }
 
 function splitIngredientList(lines: string[]): string[] {

@@ -1,9 +1,11 @@
 import { removeBareNumbers, removeListMarker } from '../text/list-marker';
+import { markStepHeadings } from './mark-headings';
 import { hasSchemaType, isSchemaNode, listValues, type SchemaNode } from './schema-node';
 import { prependHeading, readLines, readText } from './schema-text';
 import { joinWrappedLines, splitJoinedSteps } from './step-boundaries';
 
 const MAX_SECTION_DEPTH = 8;
+const HTML_HEADING_END = /([^:>\s]) ?(<\/h[2-6]>)/gi;
 const NUMBER_ONLY_LINE = /^\d{1,2}:?$/;
 /** A name such as "3", "Step 3" or "Krok 3", which the app's own numbering replaces. */
 const NUMBERING_NAME = /\d[.):]?$|^\d{1,2}[.)º°]? ?(step|schritt|[ée]tape|pass?o|stap|krok)$/i;
@@ -14,9 +16,8 @@ const EXCERPT_LENGTH = 24;
 export function readSteps(property: unknown): string[] {
   const lines = readStepList(property, 0);
   const steps = lines.length === 1 ? lines.flatMap(splitJoinedSteps) : lines;
-  return removeBareNumbers(
-    steps.map(removeListMarker).filter((step) => step && !NUMBER_ONLY_LINE.test(step)),
-  );
+  const unmarkedSteps = steps.map(removeListMarker).filter((step) => step && !NUMBER_ONLY_LINE.test(step));
+  return markStepHeadings(removeBareNumbers(unmarkedSteps));
 }
 
 function readStepList(property: unknown, depth: number): string[] {
@@ -29,8 +30,13 @@ function readStepList(property: unknown, depth: number): string[] {
     .filter(Boolean);
   const hasDistinctNames = new Set(names).size > names.length / 2;
   return values.flatMap((value) =>
-    isSchemaNode(value) ? readStepNode(value, depth, hasDistinctNames) : joinWrappedLines(readLines(value)),
+    isSchemaNode(value) ? readStepNode(value, depth, hasDistinctNames) : readStepText(value),
   );
+}
+
+function readStepText(value: unknown): string[] {
+  if (typeof value !== 'string') return [];
+  return joinWrappedLines(readLines(value.replace(HTML_HEADING_END, '$1:$2')));
 }
 
 function readStepNode(node: SchemaNode, depth: number, canHaveTitle: boolean): string[] {

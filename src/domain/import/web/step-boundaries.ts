@@ -1,6 +1,7 @@
 const SENTENCE_END = /[.!?:。]/;
 const LOWER_CASE_START = /^\p{Ll}/u;
-const INLINE_STEP_NUMBER = /(?<=^|[ .!?。])(?:step (\d{1,2})\b|(\d{1,2})[.)](?!\d))/gi;
+/** A step number after the end of a sentence, or after a space in Chinese or Japanese text. */
+const INLINE_STEP_NUMBER = /(?<=^|[.!?:)。！] ?|[\u3040-\u9fff] )(?:step (\d{1,2})\b|(\d{1,2})[.)](?!\d))/gi;
 /** Where a site removed paragraph tags without leaving a space, as in "for an hour.Heat the oven". */
 const PARAGRAPH_BOUNDARY = /([\p{Ll})][.!?])(\p{Lu}\p{Ll})/gu;
 
@@ -25,7 +26,7 @@ export function splitJoinedSteps(text: string): string[] {
   return [0, ...startIndexes].map((startIndex, index) => text.slice(startIndex, startIndexes[index]).trim());
 }
 
-/** Returns the indexes of "1.", "2." and so on. Counting up keeps "gas mark 6." from matching. */
+/** Returns the indexes of "1.", "2." and so on. A number out of sequence is part of its step. */
 function findStepNumbers(text: string): number[] {
   const indexes: number[] = [];
   for (const match of text.matchAll(INLINE_STEP_NUMBER)) {
