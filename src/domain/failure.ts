@@ -8,6 +8,8 @@ import type { PurchaseFailure } from './purchases/purchase-failure';
 /** The failures that any write to the database or the file system can end in. */
 export type StorageFailure = { kind: 'storageFull' } | { kind: 'unexpected'; cause: unknown };
 
+export type DatabaseFailure = { kind: 'databaseTooNew' } | { kind: 'databaseUnavailable'; cause: unknown };
+
 export type EntitlementFailure = { kind: 'entitlementRequired' };
 
 export type PhotoFailure = { kind: 'imageUnreadable' };
@@ -18,6 +20,7 @@ export type TagFailure =
 /** Every failure that an operation returns. The presentation layer turns each into text. */
 export type Failure =
   | StorageFailure
+  | DatabaseFailure
   | EntitlementFailure
   | PhotoFailure
   | TagFailure

@@ -16,6 +16,8 @@ export interface DeviceServices {
   openSqlConnection: () => Promise<SqlConnection>;
   /** Keeps the document directory out of the system's automatic cloud backup. */
   excludeDataFromCloudBackup: () => Promise<void>;
+  /** Deletes the files that the pickers, the camera and the printer leave in the cache directory. */
+  deleteModuleCaches: () => Promise<void>;
   fileSystem: FileSystem;
   imageEncoder: ImageEncoder;
   galleryPicker: GalleryPicker;

@@ -1,0 +1,4 @@
+export interface CookbookRepository {
+  /** Returns the ids in the cookbook's order. */
+  listRecipeIds(cookbookId: string): Promise<string[]>;
+}

@@ -1,0 +1,3 @@
+export interface MealPlanRepository {
+  deleteEntry(entryId: string): Promise<void>;
+}

@@ -1,0 +1,44 @@
+import type { SqlConnection } from '@domain/device/sql-connection';
+import type { DatabaseFailure } from '@domain/failure';
+import { failWith, succeedWith, type Result } from '@domain/result';
+import { createDatabase, type Database } from './database';
+import { MIGRATIONS } from './migrations';
+import { selectOnlyRow } from './sql';
+
+async function migrateDatabase(
+  connection: SqlConnection,
+  migrations: readonly string[],
+): Promise<Result<Database, DatabaseFailure>> {
+  const { user_version: version } = await selectOnlyRow<{ user_version: number }>(
+    connection,
+    'PRAGMA user_version',
+  );
+  if (version > migrations.length) return failWith({ kind: 'databaseTooNew' });
+
+  const database = createDatabase(connection);
+  if (version < migrations.length) {
+    // Foreign keys are still off, so a migration can rebuild a table without cascading deletes.
+    const statements = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`];
+    await database.runTransaction(() => connection.execAsync(statements.join(';\n')));
+  }
+  await connection.execAsync('PRAGMA foreign_keys = ON');
+  return succeedWith(database);
+}
+
+/** Opens the database and applies the missing migrations. After a failure the file is unchanged. */
+export async function openDatabase(
+  openSqlConnection: () => Promise<SqlConnection>,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<Result<Database, DatabaseFailure>> {
+  let connection: SqlConnection | undefined;
+  let result: Result<Database, DatabaseFailure>;
+  try {
+    connection = await openSqlConnection();
+    result = await migrateDatabase(connection, migrations);
+  } catch (cause) {
+    result = failWith({ kind: 'databaseUnavailable', cause });
+  }
+  // The failure that is already in `result` says more than an error from closing would.
+  if (result.status === 'failed') await connection?.closeAsync().catch(() => undefined);
+  return result;
+}

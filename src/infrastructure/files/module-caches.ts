@@ -1,0 +1,17 @@
+import { expoFileSystem } from './expo-file-system';
+
+// The rest of the cache directory is in use: it holds the loaded fonts, for example.
+const CACHE_DIRECTORY_NAMES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+  'shared-images',
+];
+
+/** Deletes the PDFs and the original images, location tags included, that native modules leave behind. */
+export async function deleteModuleCaches(): Promise<void> {
+  const directoryUris = CACHE_DIRECTORY_NAMES.map((name) => `${expoFileSystem.cacheDirectoryUri}${name}/`);
+  await Promise.all(directoryUris.map((uri) => expoFileSystem.deleteDirectory(uri)));
+}
