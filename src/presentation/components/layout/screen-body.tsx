@@ -1,0 +1,50 @@
+import { SPACING } from '@presentation/theme/tokens';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface ScreenBodyProps {
+  /** Buttons that stay at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The scrolling content of a Screen, below its header. */
+export function ScreenBody({ footer, children }: ScreenBodyProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const bottomPadding = { paddingBottom: bottomInset + SPACING.lg };
+
+  return (
+    // The keyboard covers the bottom inset, so the offset takes that padding back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.container}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !footer && bottomPadding]}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.xl,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,22 @@
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
+import { recipeSearchStrings } from '@presentation/strings/library';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '../buttons/button';
+import { EmptyState } from '../feedback/empty-state';
+
+/** Stays at the top of its space, because the keyboard is usually open. */
+export function NoResults({ onClearFilter }: { onClearFilter: () => void }): ReactNode {
+  useAnnouncement(recipeSearchStrings.noResultsTitle);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+      <EmptyState
+        icon="search-outline"
+        title={recipeSearchStrings.noResultsTitle}
+        message={recipeSearchStrings.noResultsMessage}
+      >
+        <Button variant="tonal" label={recipeSearchStrings.clearFilter} onPress={onClearFilter} />
+      </EmptyState>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,21 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useColors, useThemeName } from '../theme/theme';
+
+/** Gives the navigators the palette; with their default colors every push would flash. */
+export function ThemedNavigationContainer({ children }: { children: ReactNode }): ReactNode {
+  const colors = useColors();
+  const theme: Theme = {
+    ...DefaultTheme,
+    dark: useThemeName() === 'dark',
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.textPrimary,
+      border: colors.divider,
+      notification: colors.error,
+    },
+  };
+  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+}

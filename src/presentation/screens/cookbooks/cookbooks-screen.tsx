@@ -1,0 +1,11 @@
+import { TabHeader } from '@presentation/components/layout/tab-header';
+import { Screen } from '@presentation/components/layout/screen';
+import type { ReactNode } from 'react';
+
+export function CookbooksScreen(): ReactNode {
+  return (
+    <Screen>
+      <TabHeader title="Cookbooks" />
+    </Screen>
+  );
+}

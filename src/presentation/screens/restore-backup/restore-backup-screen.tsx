@@ -1,0 +1,11 @@
+import { BarHeader } from '@presentation/components/layout/bar-header';
+import { Screen } from '@presentation/components/layout/screen';
+import type { ReactNode } from 'react';
+
+export function RestoreBackupScreen(): ReactNode {
+  return (
+    <Screen>
+      <BarHeader title="RestoreBackup" />
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+export const tabLabels = {
+  Library: 'Library',
+  Cookbooks: 'Cookbooks',
+  MealPlan: 'Meal Plan',
+  Settings: 'Settings',
+};
