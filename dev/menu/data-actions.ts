@@ -1,0 +1,36 @@
+import { PHOTO_DIRECTORY } from '@domain/photos/photo';
+import { DATABASE_NAME } from '@infrastructure/database/expo-sql-connection';
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import type { DevDevice } from '../dev-device';
+import { loadEdgeCaseRecipes } from '../sample-data/load-edge-case-recipes';
+import { loadGeneratedRecipes, loadSampleRecipes } from '../sample-data/load-recipes';
+import { openDevContext, type DevAction } from './dev-action';
+
+async function deleteInstalledData({
+  services: { fileSystem },
+  closeSqlConnection,
+}: DevDevice): Promise<void> {
+  await closeSqlConnection();
+  await deleteDatabaseAsync(DATABASE_NAME);
+  await fileSystem.deleteDirectory(fileSystem.documentDirectoryUri + PHOTO_DIRECTORY);
+}
+
+export const DATA_ACTIONS: DevAction[] = [
+  {
+    label: 'Load 12 sample recipes',
+    run: (device) => openDevContext(device).then(loadSampleRecipes),
+    restartsApp: true,
+  },
+  {
+    label: 'Load 10,000 generated recipes',
+    run: async (device) => loadGeneratedRecipes(await openDevContext(device), 10_000),
+    restartsApp: true,
+  },
+  {
+    label: 'Load edge-case recipes',
+    run: (device) => openDevContext(device).then(loadEdgeCaseRecipes),
+    restartsApp: true,
+  },
+  { label: 'Restart the app', run: () => undefined, restartsApp: true },
+  { label: 'Reinstall the app', run: deleteInstalledData, restartsApp: true },
+];

@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+import { DEV_MENU_TAB_SELECTOR } from './accessibility';
+
+const LAYOUT_DELAY_MS = 250;
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
+const TABLET = { width: 820, height: 1180 };
+
+const VARIANTS = {
+  '390-light': { viewport: PHONE, colorScheme: 'light' },
+  '390-dark': { viewport: PHONE, colorScheme: 'dark' },
+  '320-dark': { viewport: SMALL_PHONE, colorScheme: 'dark' },
+  '320-light': { viewport: SMALL_PHONE, colorScheme: 'light' },
+  '820-light': { viewport: TABLET, colorScheme: 'light' },
+  '820-dark': { viewport: TABLET, colorScheme: 'dark' },
+  '390-large-text': { viewport: PHONE, colorScheme: 'light', fontScale: 2 },
+};
+
+async function applyVariant(page: Page, { viewport, colorScheme, fontScale = 1 }) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(
+    (detail) => window.dispatchEvent(new CustomEvent('fontscalechange', { detail })),
+    fontScale,
+  );
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+/** Writes screenshots/<variant>/<stateName>.png. SCREENSHOT_VARIANTS, comma-separated, limits the variants. */
+export async function writeScreenshots(page: Page, stateName: string) {
+  for (const variantName of process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS)) {
+    await applyVariant(page, VARIANTS[variantName]);
+    await page.screenshot({
+      path: `screenshots/${variantName}/${stateName}.png`,
+      scale: VARIANTS[variantName].viewport === PHONE ? 'device' : 'css',
+      style: `${DEV_MENU_TAB_SELECTOR} { display: none !important }`,
+    });
+  }
+  await applyVariant(page, VARIANTS['390-light']);
+}
