@@ -6,22 +6,22 @@ import { selectValues } from './sql';
 const RECIPE_JSON = `json_object(
   'id', recipes.id, 'title', title, 'servings', servings, 'steps', json(steps), 'notes', notes,
   'sourceUrl', source_url, 'sourceKind', source_kind, 'createdAt', created_at, 'updatedAt', updated_at,
-  'ingredients', (
+  'ingredients', json((
     SELECT json_group_array(json_object(
       'id', id, 'rawText', raw_text, 'quantity', quantity, 'quantityMax', quantity_max,
       'unit', unit, 'item', item, 'parsed', json(iif(parsed, 'true', 'false'))
     ) ORDER BY position) FROM ingredient_lines WHERE recipe_id = recipes.id
-  ),
-  'photos', (
+  )),
+  'photos', json((
     SELECT json_group_array(json_object(
       'id', id, 'fileUri', file_uri, 'isSource', json(iif(is_source, 'true', 'false')),
       'width', width, 'height', height
     ) ORDER BY position) FROM photos WHERE recipe_id = recipes.id
-  ),
-  'tags', (
+  )),
+  'tags', json((
     SELECT json_group_array(json_object('id', tags.id, 'name', tags.name) ORDER BY recipe_tags.rowid)
     FROM recipe_tags JOIN tags ON tags.id = recipe_tags.tag_id WHERE recipe_id = recipes.id
-  )
+  ))
 )`;
 
 /** Returns the recipes in the order of `recipeIds`, with one statement. */
