@@ -1,7 +1,7 @@
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Section } from '../layout/section';
 import { AppTextInput, type AppTextInputProps } from './app-text-input';
 import { FieldError } from './field-error';
@@ -11,12 +11,15 @@ type TextFieldProps = AppTextInputProps & {
   errorMessage?: string | null;
   /** A button inside the frame. */
   trailing?: ReactNode;
+  /** Takes the free height of the screen, and scrolls text that does not fit. */
+  isFullHeight?: boolean;
 };
 
 export function TextField({
   label,
   errorMessage,
   trailing,
+  isFullHeight = false,
   style,
   onFocus,
   onBlur,
@@ -25,11 +28,18 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Section label={label}>
-      <View style={[styles.frame, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}>
+    <Section label={label} style={isFullHeight && styles.fullHeight}>
+      <View
+        style={[
+          styles.frame,
+          isFullHeight && styles.fullHeight,
+          isFocused && styles.focused,
+          Boolean(errorMessage) && styles.invalid,
+        ]}
+      >
         <AppTextInput
           aria-label={label}
-          style={[styles.input, style]}
+          style={[styles.input, isFullHeight && StyleSheet.absoluteFill, style]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -56,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surface,
   },
+  fullHeight: { flexGrow: 1, minHeight: 140 },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
   input: { flex: 1, minHeight: SIZES.row, paddingHorizontal: 14, paddingVertical: SPACING.md },

@@ -1,19 +1,20 @@
 import { createThemedStyles } from '@presentation/theme/theme';
 import { SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../text/app-text';
 
 interface SectionProps {
   label: string;
   count?: number;
+  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function Section({ label, count, children }: SectionProps): ReactNode {
+export function Section({ label, count, style, children }: SectionProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, style]}>
       <View style={styles.labelRow}>
         <AppText role="heading" variant="sectionLabel" color="textSecondary" style={styles.label}>
           {label}
