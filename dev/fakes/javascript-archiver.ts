@@ -38,6 +38,17 @@ export function createJavaScriptArchiver(fileSystem: FileSystem): Archiver {
       }
     },
 
+    async listEntrySizes(zipUri) {
+      const sizes: number[] = [];
+      unzipSync(await fileSystem.readBytes(zipUri), {
+        filter({ originalSize }) {
+          sizes.push(originalSize);
+          return false;
+        },
+      });
+      return sizes;
+    },
+
     async getUncompressedSize(zipUri) {
       let byteCount = 0;
       unzipSync(await fileSystem.readBytes(zipUri), {

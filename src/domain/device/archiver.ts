@@ -10,5 +10,7 @@ export interface Archiver {
   createZip(directoryUri: string, zipUri: string, options: ArchiveOptions): Promise<void>;
   /** Never writes outside `directoryUri`. */
   extractZip(zipUri: string, directoryUri: string, options: ArchiveOptions): Promise<void>;
+  /** Returns the uncompressed size that the archive declares for each entry, without extracting any. */
+  listEntrySizes(zipUri: string): Promise<number[]>;
   getUncompressedSize(zipUri: string): Promise<number>;
 }

@@ -1,4 +1,12 @@
-import { cancel, getUncompressedSize, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
+import {
+  cancel,
+  getUncompressedSize,
+  listContents,
+  NO_COMPRESSION,
+  subscribe,
+  unzip,
+  zip,
+} from 'react-native-zip-archive';
 
 import type { ArchiveOptions, Archiver } from '@domain/device/archiver';
 
@@ -69,5 +77,6 @@ async function extractZip(
 export const nativeArchiver: Archiver = {
   createZip,
   extractZip,
+  listEntrySizes: async (zipUri) => (await listContents(convertUriToPath(zipUri))).map((entry) => entry.size),
   getUncompressedSize: async (zipUri) => getUncompressedSize(convertUriToPath(zipUri)),
 };
