@@ -1,12 +1,27 @@
 import type { RecipeDraft } from '@domain/drafts/recipe-draft';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-interface DraftState {
+/** An image that the user added and that is not yet one of the draft's photos. */
+export interface QueuedImage {
+  id: string;
+  uri: string;
+  isSource: boolean;
+  status: 'pending' | 'storageFull' | 'unreadable';
+}
+
+export interface DraftState {
   draft: RecipeDraft | null;
+  queuedImages: QueuedImage[];
+  /** Resolves once every image that was queued so far has been processed. */
+  lastImageTask: Promise<void>;
 }
 
 export type DraftStore = StoreApi<DraftState>;
 
 export function createDraftStore(persistedDraft: RecipeDraft | null): DraftStore {
-  return createStore(() => ({ draft: persistedDraft }));
+  return createStore<DraftState>(() => ({
+    draft: persistedDraft,
+    queuedImages: [],
+    lastImageTask: Promise.resolve(),
+  }));
 }

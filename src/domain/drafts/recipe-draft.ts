@@ -21,12 +21,18 @@ export interface DraftFields {
   photos: Photo[];
 }
 
+export type RowField = 'ingredients' | 'steps';
+
 export interface RecipeDraft extends DraftFields {
+  /** Distinguishes two successive drafts of the same recipe. */
+  id: string;
   /** Chosen when the draft starts, so that saving it twice writes one recipe. */
   recipeId: string;
   sourceKind: SourceKind;
   /** The updatedAt of the recipe being edited, or null for a new recipe. */
   baseUpdatedAt: string | null;
+  /** The serialized content of the recipe being edited, or that of an empty draft for a new recipe. */
+  baseContent: string;
   /** True when discarding the draft would lose typed or imported content. */
   isDirty: boolean;
 }
