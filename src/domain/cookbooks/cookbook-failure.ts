@@ -1,1 +1,2 @@
-export type CookbookFailure = { kind: 'cookbookNameTaken' };
+export type CookbookFailure =
+  { kind: 'cookbookNameEmpty' } | { kind: 'cookbookNameTooLong' } | { kind: 'cookbookNameTaken' };
