@@ -19,7 +19,8 @@ export type RootStackParamList = {
   RecipeEditor: undefined;
   /** Adds each picture to the draft. */
   Camera: { isSource: boolean };
-  PhotoImport: undefined;
+  /** `imageUris` are images that another app shared. */
+  PhotoImport: { imageUris: string[] } | undefined;
   PasteImport: { text?: string; sourceUrl?: string } | undefined;
   WebImport: { url: string } | undefined;
   CookbookDetail: { cookbookId: string };
