@@ -1,6 +1,7 @@
 import type { AppContext } from '@application/app-context';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { DraftGuardProvider } from './capture/draft-guard-provider';
 import { IncomingShareHandler } from './capture/incoming-share-handler';
 import { CollectionQueryProvider } from './collection-query-provider';
 import { ToastHost } from './components/feedback/toast';
@@ -21,10 +22,12 @@ function AppScreens(): ReactNode {
       <SheetStoreContext value={sheetStore}>
         <ThemedNavigationContainer>
           <PaywallProvider>
-            <SheetHost>
-              <RootNavigator />
-              <IncomingShareHandler />
-            </SheetHost>
+            <DraftGuardProvider>
+              <SheetHost>
+                <RootNavigator />
+                <IncomingShareHandler />
+              </SheetHost>
+            </DraftGuardProvider>
           </PaywallProvider>
         </ThemedNavigationContainer>
       </SheetStoreContext>
