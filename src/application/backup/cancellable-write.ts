@@ -1,0 +1,31 @@
+import type { Failure, StorageFailure } from '@domain/failure';
+import { CANCELLED, failWith, type CancellableResult, type Result } from '@domain/result';
+import type { AppContext } from '../app-context';
+import { yieldToEventLoop, type LongOperationOptions } from '../long-operation';
+import { toStorageFailure } from '../storage/attempt-write';
+
+/** Reports `progress`, lets the UI run, and then rejects if the user has cancelled. */
+export async function reportProgress<Progress>(
+  { signal, onProgress }: LongOperationOptions<Progress>,
+  progress: Progress,
+): Promise<void> {
+  onProgress(progress);
+  await yieldToEventLoop();
+  if (signal.aborted) throw new Error('The operation was aborted by its signal');
+}
+
+/**
+ * Runs `write` and returns what it throws as a failure, or as CANCELLED once `signal` is aborted.
+ * Delete temporary files outside of `write`: the free space after an error decides the kind of failure.
+ */
+export async function attemptCancellableWrite<Value, Cause extends Failure = never>(
+  context: AppContext,
+  signal: AbortSignal | undefined,
+  write: () => Promise<Result<Value, Cause>>,
+): Promise<CancellableResult<Value, Cause | StorageFailure>> {
+  try {
+    return await write();
+  } catch (error) {
+    return signal?.aborted ? CANCELLED : failWith(toStorageFailure(context, error));
+  }
+}

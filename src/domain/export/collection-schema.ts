@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import type { Collection } from '../backup/collection';
+import { COOKBOOK_NAME_MAX_LENGTH } from '../cookbooks/cookbook';
+import { UNIT_SYSTEMS } from '../ingredients/unit-system';
+import { PHOTO_DIRECTORY } from '../photos/photo';
+import { RECIPE_TITLE_MAX_LENGTH, SERVINGS_MAX, SERVINGS_MIN, SOURCE_KINDS } from '../recipes/recipe';
+import { TAG_NAME_MAX_LENGTH } from '../tags/tag-name';
+import { countCharacters } from '../text/character-count';
+
+// These schemas must accept every value that the app can store, or a backup could not be restored.
+
+function createNameSchema(maxLength: number): z.ZodString {
+  return z.string().refine((name) => name !== '' && countCharacters(name) <= maxLength);
+}
+
+const idSchema = z.string().min(1);
+const timestampSchema = z.string().refine((text) => !Number.isNaN(Date.parse(text)));
+
+/** The file name has no separator, dot or escape, so the path cannot leave the photo directory. */
+const fileUriSchema = z.string().regex(new RegExp(`^${PHOTO_DIRECTORY}[\\w-]{1,100}\\.jpg$`));
+
+const ingredientLineSchema = z.object({
+  id: idSchema,
+  rawText: z.string(),
+  quantity: z.number().nullable(),
+  quantityMax: z.number().nullable(),
+  unit: z.string().nullable(),
+  item: z.string(),
+  parsed: z.boolean(),
+});
+
+const photoSchema = z.object({
+  id: idSchema,
+  fileUri: fileUriSchema,
+  isSource: z.boolean(),
+  width: z.int().positive(),
+  height: z.int().positive(),
+});
+
+const recipeSchema = z.object({
+  id: idSchema,
+  title: createNameSchema(RECIPE_TITLE_MAX_LENGTH),
+  servings: z.number().min(SERVINGS_MIN).max(SERVINGS_MAX).nullable(),
+  steps: z.array(z.string()),
+  notes: z.string(),
+  sourceUrl: z.string().nullable(),
+  sourceKind: z.enum(SOURCE_KINDS),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  ingredients: z.array(ingredientLineSchema),
+  photos: z.array(photoSchema),
+  tags: z.array(z.object({ id: idSchema, name: createNameSchema(TAG_NAME_MAX_LENGTH) })),
+});
+
+const cookbookSchema = z.object({
+  id: idSchema,
+  name: createNameSchema(COOKBOOK_NAME_MAX_LENGTH),
+  coverPhotoUri: fileUriSchema.nullable(),
+  createdAt: timestampSchema,
+});
+
+/** Unknown keys are dropped. */
+export const collectionSchema = z.object({
+  exportedAt: timestampSchema,
+  recipes: z.array(recipeSchema),
+  cookbooks: z.array(cookbookSchema),
+  cookbookEntries: z.array(z.object({ cookbookId: idSchema, recipeId: idSchema, position: z.int() })),
+  mealPlanEntries: z.array(
+    z.object({ id: idSchema, date: z.iso.date(), recipeId: idSchema, position: z.int() }),
+  ),
+  settings: z.object({ unitSystem: z.enum(UNIT_SYSTEMS), weekStartsOn: z.literal('monday') }),
+}) satisfies z.ZodType<Collection>;
