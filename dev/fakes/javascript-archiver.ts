@@ -1,4 +1,4 @@
-import type { Archiver } from '@domain/device/archiver';
+import type { ArchiveEntry, Archiver } from '@domain/device/archiver';
 import type { FileSystem } from '@domain/device/file-system';
 import { unzipSync, zipSync } from 'fflate';
 
@@ -38,15 +38,15 @@ export function createJavaScriptArchiver(fileSystem: FileSystem): Archiver {
       }
     },
 
-    async listEntrySizes(zipUri) {
-      const sizes: number[] = [];
+    async listEntries(zipUri) {
+      const entries: ArchiveEntry[] = [];
       unzipSync(await fileSystem.readBytes(zipUri), {
-        filter({ originalSize }) {
-          sizes.push(originalSize);
+        filter({ name, originalSize }) {
+          entries.push({ path: name, byteCount: originalSize });
           return false;
         },
       });
-      return sizes;
+      return entries;
     },
 
     async getUncompressedSize(zipUri) {

@@ -4,13 +4,19 @@ export interface ArchiveOptions {
   onProgress?: (fraction: number) => void;
 }
 
+export interface ArchiveEntry {
+  path: string;
+  /** The uncompressed size that the archive declares. */
+  byteCount: number;
+}
+
 /** Zip archives. A method rejects on an invalid archive, a failed write or an aborted signal. */
 export interface Archiver {
   /** Stores the contents of `directoryUri`, uncompressed, under paths relative to it. */
   createZip(directoryUri: string, zipUri: string, options: ArchiveOptions): Promise<void>;
   /** Never writes outside `directoryUri`. */
   extractZip(zipUri: string, directoryUri: string, options: ArchiveOptions): Promise<void>;
-  /** Returns the uncompressed size that the archive declares for each entry, without extracting any. */
-  listEntrySizes(zipUri: string): Promise<number[]>;
+  /** Reads the archive's directory without extracting anything. */
+  listEntries(zipUri: string): Promise<ArchiveEntry[]>;
   getUncompressedSize(zipUri: string): Promise<number>;
 }

@@ -8,7 +8,7 @@ import {
   zip,
 } from 'react-native-zip-archive';
 
-import type { ArchiveOptions, Archiver } from '@domain/device/archiver';
+import type { ArchiveEntry, ArchiveOptions, Archiver } from '@domain/device/archiver';
 
 import { expoFileSystem, prepareTargetFile } from './expo-file-system';
 
@@ -74,9 +74,14 @@ async function extractZip(
   assertNotAborted(signal);
 }
 
+async function listEntries(zipUri: string): Promise<ArchiveEntry[]> {
+  const entries = await listContents(convertUriToPath(zipUri));
+  return entries.map(({ path, size }) => ({ path, byteCount: size }));
+}
+
 export const nativeArchiver: Archiver = {
   createZip,
   extractZip,
-  listEntrySizes: async (zipUri) => (await listContents(convertUriToPath(zipUri))).map((entry) => entry.size),
+  listEntries,
   getUncompressedSize: async (zipUri) => getUncompressedSize(convertUriToPath(zipUri)),
 };
