@@ -2,7 +2,7 @@ import type { ImageSize } from './image-encoder';
 
 const PHOTO_MAX_EDGE = 2048;
 const SOURCE_PHOTO_MAX_PIXEL_COUNT = 16_000_000;
-const THUMBNAIL_MAX_PIXEL_COUNT = 640 * 480;
+export const THUMBNAIL_MAX_PIXEL_COUNT = 640 * 480;
 
 /** Scales `size` by `factor`, but never up and never below one pixel. */
 function shrinkSize(size: ImageSize, factor: number, roundEdge: (edge: number) => number): ImageSize {

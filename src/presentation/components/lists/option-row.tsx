@@ -4,7 +4,7 @@ import { Touchable } from '../buttons/touchable';
 import { formatRowLabel, RowContent, type RowContentProps } from './row-content';
 import { SelectionMark } from './selection-mark';
 
-interface OptionRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon' | 'value'> {
+interface OptionRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'value'> {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;

@@ -10,6 +10,8 @@ export interface RowContentProps {
   /** With a subtitle the row is the large kind: a strong title, and the icon on a tile. */
   subtitle?: string;
   icon?: IconName;
+  /** A picture in the position of the icon. */
+  leading?: ReactNode;
   /** Short text beside the title, such as the current setting. */
   value?: string;
   isDestructive?: boolean;
@@ -26,6 +28,7 @@ export function RowContent({
   title,
   subtitle,
   icon,
+  leading,
   value,
   isDestructive,
   trailing,
@@ -33,6 +36,7 @@ export function RowContent({
   const isLarge = subtitle !== undefined;
   return (
     <View style={[styles.row, isLarge && styles.largeRow]}>
+      {leading}
       {icon !== undefined &&
         (isLarge ? (
           <IconTile name={icon} />
