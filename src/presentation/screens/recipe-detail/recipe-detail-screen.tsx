@@ -1,11 +1,23 @@
-import { BarHeader } from '@presentation/components/layout/bar-header';
-import { Screen } from '@presentation/components/layout/screen';
+import type { RootScreenProps } from '@presentation/navigation/routes';
 import type { ReactNode } from 'react';
+import { MissingRecipe } from './missing-recipe';
+import { RecipePage } from './recipe-page';
+import { RecipeSkeleton } from './recipe-skeleton';
+import { useRecipeDetail } from './use-recipe-detail';
 
-export function RecipeDetailScreen(): ReactNode {
+export function RecipeDetailScreen(props: RootScreenProps<'RecipeDetail'>): ReactNode {
+  const { recipe, openEditor, deleteAndGoBack } = useRecipeDetail(props);
+
+  if (recipe === undefined) return <RecipeSkeleton />;
+  if (recipe === null) {
+    return <MissingRecipe onOpenLibrary={() => props.navigation.popTo('Tabs', { screen: 'Library' })} />;
+  }
   return (
-    <Screen>
-      <BarHeader title="RecipeDetail" />
-    </Screen>
+    <RecipePage
+      key={recipe.id}
+      recipe={recipe}
+      onEdit={() => openEditor(recipe)}
+      onDelete={() => deleteAndGoBack(recipe)}
+    />
   );
 }

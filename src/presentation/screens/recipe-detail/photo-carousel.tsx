@@ -1,0 +1,72 @@
+import type { Photo } from '@domain/photos/photo';
+import { PhotoCounter } from '@presentation/components/media/photo-counter';
+import { StoredImage } from '@presentation/components/media/stored-image';
+import { photoViewerStrings } from '@presentation/strings/recipe-detail';
+import { SPACING } from '@presentation/theme/tokens';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRenderItemInfo,
+} from 'react-native-reanimated-carousel';
+import { HERO_OVERLAP } from './use-recipe-layout';
+
+const MOUNTED_PHOTO_COUNT = 5;
+const SWIPE_ACTIVATION_DISTANCE = 10;
+const SWIPE_BACK_EDGE_WIDTH = 24;
+
+/** Leaves vertical drags to the page, and the leading edge to the system's swipe-back. */
+function configurePanGesture(gesture: CarouselPanGesture): void {
+  gesture
+    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
+    .hitSlop({ left: -SWIPE_BACK_EDGE_WIDTH });
+}
+
+interface PhotoCarouselProps {
+  photos: Photo[];
+  size: { width: number; height: number };
+}
+
+export function PhotoCarousel({ photos, size }: PhotoCarouselProps): ReactNode {
+  const navigation = useNavigation();
+  const [currentIndex, setCurrentIndex] = useState(0);
+
+  function renderPhoto({ item: photo, index }: CarouselRenderItemInfo<Photo>): ReactElement {
+    return (
+      // A Touchable would dim at the start of every swipe.
+      <Pressable
+        role="button"
+        aria-label={photoViewerStrings.formatPhotoLabel(index, photos.length)}
+        accessibilityHint={photoViewerStrings.openHint}
+        onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
+      >
+        <StoredImage fileUri={photo.fileUri} style={size} />
+      </Pressable>
+    );
+  }
+
+  return (
+    <>
+      <Carousel
+        data={photos}
+        keyExtractor={(photo) => photo.id}
+        renderItem={renderPhoto}
+        loop={false}
+        overscrollEnabled={false}
+        scrollEnabled={photos.length > 1}
+        renderWindowSize={MOUNTED_PHOTO_COUNT}
+        itemSize={size.width}
+        onConfigurePanGesture={configurePanGesture}
+        onSnapToItem={setCurrentIndex}
+        style={size}
+      />
+      <PhotoCounter index={currentIndex} count={photos.length} style={styles.counter} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { position: 'absolute', end: SPACING.gutter, bottom: HERO_OVERLAP + SPACING.md },
+});
