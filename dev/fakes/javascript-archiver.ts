@@ -48,16 +48,5 @@ export function createJavaScriptArchiver(fileSystem: FileSystem): Archiver {
       });
       return entries;
     },
-
-    async getUncompressedSize(zipUri) {
-      let byteCount = 0;
-      unzipSync(await fileSystem.readBytes(zipUri), {
-        filter({ originalSize }) {
-          byteCount += originalSize;
-          return false;
-        },
-      });
-      return byteCount;
-    },
   };
 }

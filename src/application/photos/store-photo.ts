@@ -27,7 +27,7 @@ async function writeJpeg(
 }
 
 /** Writes the thumbnail of the stored photo `fileUri`. */
-export async function writeThumbnail(context: AppContext, fileUri: string): Promise<void> {
+async function writeThumbnail(context: AppContext, fileUri: string): Promise<void> {
   await writeJpeg(context, resolveFileUri(context, fileUri), getThumbnailFileUri(fileUri), {
     getTargetSize: getThumbnailSize,
     quality: THUMBNAIL_QUALITY,

@@ -18,5 +18,4 @@ export interface Archiver {
   extractZip(zipUri: string, directoryUri: string, options: ArchiveOptions): Promise<void>;
   /** Reads the archive's directory without extracting anything. */
   listEntries(zipUri: string): Promise<ArchiveEntry[]>;
-  getUncompressedSize(zipUri: string): Promise<number>;
 }

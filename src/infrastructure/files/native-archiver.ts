@@ -1,12 +1,4 @@
-import {
-  cancel,
-  getUncompressedSize,
-  listContents,
-  NO_COMPRESSION,
-  subscribe,
-  unzip,
-  zip,
-} from 'react-native-zip-archive';
+import { cancel, listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
 
 import type { ArchiveEntry, ArchiveOptions, Archiver } from '@domain/device/archiver';
 
@@ -83,5 +75,4 @@ export const nativeArchiver: Archiver = {
   createZip,
   extractZip,
   listEntries,
-  getUncompressedSize: async (zipUri) => getUncompressedSize(convertUriToPath(zipUri)),
 };

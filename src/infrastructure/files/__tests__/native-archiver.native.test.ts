@@ -7,7 +7,7 @@ import { nativeArchiver } from '../native-archiver';
 const nativeModule = {
   zipFiles: jest.fn(),
   unzip: jest.fn(),
-  getUncompressedSize: jest.fn(),
+  listContents: jest.fn(),
   cancel: jest.fn(),
   addListener: jest.fn(),
   removeListeners: jest.fn(),
@@ -57,11 +57,11 @@ it('passes decoded paths to the native unzip', async () => {
   );
 });
 
-it('reads the uncompressed size by the decoded path', async () => {
-  nativeModule.getUncompressedSize.mockResolvedValue(4096);
+it('lists the path and uncompressed size of each entry', async () => {
+  nativeModule.listContents.mockResolvedValue([{ path: 'a.json', size: 4096 }]);
 
-  expect(await nativeArchiver.getUncompressedSize(zipUri)).toBe(4096);
-  expect(nativeModule.getUncompressedSize).toHaveBeenCalledWith('/mock/cache/output/100%.zip', 'UTF-8');
+  expect(await nativeArchiver.listEntries(zipUri)).toEqual([{ path: 'a.json', byteCount: 4096 }]);
+  expect(nativeModule.listContents).toHaveBeenCalledWith('/mock/cache/output/100%.zip', 'UTF-8');
 });
 
 it('settles an aborted extraction only when the native call does', async () => {
@@ -119,8 +119,6 @@ it('can be imported without the native module, as in Expo Go, and rejects on use
   await jest.isolateModulesAsync(async () => {
     const isolated = jest.requireActual<typeof import('../native-archiver')>('../native-archiver');
 
-    await expect(isolated.nativeArchiver.getUncompressedSize(zipUri)).rejects.toThrow(
-      'Native module not found',
-    );
+    await expect(isolated.nativeArchiver.listEntries(zipUri)).rejects.toThrow('Native module not found');
   });
 });
