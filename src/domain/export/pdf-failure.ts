@@ -1,1 +1,1 @@
-export type PdfFailure = { kind: 'pdfTimeout' };
+export type PdfFailure = { kind: 'pdfEmpty' } | { kind: 'pdfTooLarge' } | { kind: 'pdfTimeout' };

@@ -1,0 +1,55 @@
+import { formatIngredientLine } from '@domain/ingredients/format-ingredient-line';
+import { isHeadingLine } from '@domain/ingredients/heading';
+import type { Recipe } from '@domain/recipes/recipe';
+import { escapeText } from 'entities/escape';
+import type { BookLabels } from './book';
+
+const AS_WRITTEN = { scaleFactor: 1, unitSystem: 'original' } as const;
+
+type RenderItem = (line: string, itemNumber: number) => string;
+
+function renderIngredient(line: string): string {
+  const segments = formatIngredientLine(line, AS_WRITTEN).map(({ text, isAmount }) =>
+    isAmount ? `<b>${escapeText(text)}</b>` : escapeText(text),
+  );
+  return `<p dir="auto">${segments.join('')}</p>`;
+}
+
+function renderStep(line: string, stepNumber: number): string {
+  return `<div class="step"><b>${stepNumber}</b><p dir="auto">${escapeText(line)}</p></div>`;
+}
+
+/** WebKit ignores `break-after: avoid`, so each heading shares an unbroken block with the next item. */
+function renderList(className: string, label: string, lines: string[], renderItem: RenderItem): string {
+  if (lines.length === 0) return '';
+  const blocks: string[] = [];
+  let headingsHtml = `<h3>${label}</h3>`;
+  for (const line of lines) {
+    if (isHeadingLine(line)) {
+      headingsHtml += `<h4 dir="auto">${escapeText(line)}</h4>`;
+      continue;
+    }
+    const itemHtml = renderItem(line, blocks.length + 1);
+    blocks.push(headingsHtml ? `<div class="unbroken">${headingsHtml}${itemHtml}</div>` : itemHtml);
+    headingsHtml = '';
+  }
+  return `<section class="${className}">${blocks.join('')}${headingsHtml}</section>`;
+}
+
+/** Returns the ingredients and the steps, or an empty string when `recipe` has neither. */
+export function renderRecipeLists({ ingredients, steps }: Recipe, labels: BookLabels): string {
+  const ingredientTexts = ingredients.map((line) => line.rawText);
+  return (
+    renderList('ingredients', labels.ingredients, ingredientTexts, renderIngredient) +
+    renderList('steps', labels.steps, steps, renderStep)
+  );
+}
+
+export function renderRecipeFooter(recipe: Recipe, labels: BookLabels): string {
+  const notes = recipe.notes.trim();
+  const notesHtml = notes && `<aside><h3>${labels.notes}</h3><p dir="auto">${escapeText(notes)}</p></aside>`;
+  const sourceHtml = recipe.sourceUrl
+    ? `<footer><bdi>${labels.source} ${escapeText(recipe.sourceUrl)}</bdi></footer>`
+    : '';
+  return notesHtml + sourceHtml;
+}
