@@ -9,4 +9,10 @@ export type DownloadFailure =
   | { kind: 'responseTooLarge' };
 
 export type ImportFailure =
-  DownloadFailure | { kind: 'notWebPage' } | { kind: 'noRecipeData' } | { kind: 'pastedTextTooLong' };
+  | DownloadFailure
+  | { kind: 'notWebPage' }
+  | { kind: 'noRecipeData' }
+  | { kind: 'pastedTextTooLong' }
+  | { kind: 'pastedTextEmpty' }
+  | { kind: 'clipboardEmpty' }
+  | { kind: 'clipboardHasNoUrl' };

@@ -1,3 +1,5 @@
+import { createUrlKey } from './web-url';
+
 /** A recipe as a parser read it from a web page, pasted text or another app's export. */
 export interface ImportedRecipe {
   /** At most RECIPE_TITLE_MAX_LENGTH characters; empty when the input has no title. */
@@ -11,4 +13,15 @@ export interface ImportedRecipe {
   notes: string;
   /** An http or https URL, or null. */
   sourceUrl: string | null;
+}
+
+/** Sets the source of `recipe`. A different source that it already had moves to the notes. */
+export function replaceSourceUrl(recipe: ImportedRecipe, sourceUrl: string): ImportedRecipe {
+  const previousUrl = recipe.sourceUrl ?? sourceUrl;
+  const isSamePage = createUrlKey(previousUrl) === createUrlKey(sourceUrl);
+  return {
+    ...recipe,
+    sourceUrl,
+    notes: isSamePage ? recipe.notes : `${recipe.notes}\n${previousUrl}`.trim(),
+  };
 }

@@ -1,3 +1,4 @@
+import { countCharacters } from '../text/character-count';
 import type { ImportedRecipe } from './imported-recipe';
 import { limitTitleLength } from './limit-title';
 import { assignSections } from './text/assign-sections';
@@ -11,8 +12,14 @@ import { splitIngredientList, splitInlineSections, splitMethodParagraph } from '
 import { formatSectionLines } from './text/subheadings';
 import type { Section, TextLine } from './text/text-line';
 
-/** Callers refuse longer text before parsing it. */
 export const PASTED_TEXT_MAX_LENGTH = 200_000;
+
+/** Callers refuse such text before they show or parse it. */
+export function isPastedTextTooLong(text: string): boolean {
+  if (text.length <= PASTED_TEXT_MAX_LENGTH) return false;
+  // A character is one or two code units, so text of twice the length needs no count.
+  return text.length > 2 * PASTED_TEXT_MAX_LENGTH || countCharacters(text) > PASTED_TEXT_MAX_LENGTH;
+}
 
 function formatIngredients(ingredientLines: TextLine[]): string[] {
   const [firstLine] = ingredientLines;

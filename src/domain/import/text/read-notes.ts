@@ -5,10 +5,10 @@ import { isServingsPhrase, isSignOff } from './metadata-lines';
 import { createExactPattern, createPhraseKey } from './phrase-pattern';
 import { findHeadingSection } from './section-headings';
 import type { TextLine } from './text-line';
+import { parseUrlMatch, URL_IN_TEXT } from './url-in-text';
 
 // "Prep: 10 min | Cook: 20 min | Serves 4"
 const FIELD_SEPARATOR = /[|•·;]|[,.] | [-–—/] (?!\d)| (?=(?:serves|servings|yield) ?:)/i;
-const URL_IN_TEXT = /\b(?:https?:\/\/|www\.)[^ <>"]*[^ <>".,;:!?]/i;
 const HOME_PAGE_URL = /^(?:https?:\/\/)?[^/]+\/?$/i;
 const SOURCE_LABEL = createExactPattern(['', 'source|link|url|from|quelle|fuente|fonte|bron']);
 const SOURCE_WORDING = /\b(?:source|from|original|based on|via|found|full recipe)\b/;
@@ -24,10 +24,7 @@ function findServingsText(line: TextLine): string | undefined {
 
 function findUrl(line: TextLine): string | null {
   const urlText = URL_IN_TEXT.exec(line.text)?.[0] ?? line.linkTargets[0];
-  if (urlText === undefined || line.isImage) return null;
-  // A closing parenthesis belongs to the URL only if the URL also has an opening one.
-  const url = urlText.includes('(') ? urlText : urlText.replace(/\)$/, '');
-  return parseWebUrl(url.replace(/^www\./i, 'https://www.'));
+  return urlText === undefined || line.isImage ? null : parseUrlMatch(urlText);
 }
 
 /** True when `line` is one URL with at most a label such as "Source:". */

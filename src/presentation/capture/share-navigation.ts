@@ -1,0 +1,39 @@
+import type { IncomingShare } from '@domain/device/sharing';
+import { findPageUrl } from '@domain/import/find-page-url';
+import type { RootStackParamList } from '@presentation/navigation/routes';
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+
+export type RootNavigation = NavigationContainerRef<RootStackParamList>;
+
+/** These screens work on the one draft, so the stack never holds a second set of them. */
+const DRAFT_ROUTE_NAMES: readonly string[] = [
+  'RecipeEditor',
+  'PhotoImport',
+  'Camera',
+] satisfies (keyof RootStackParamList)[];
+
+/** Counts the lowest draft screen and every screen above it. */
+export function countDraftScreens(navigation: RootNavigation): number {
+  const routes = navigation.getRootState()?.routes ?? [];
+  const firstIndex = routes.findIndex((route) => DRAFT_ROUTE_NAMES.includes(route.name));
+  return firstIndex === -1 ? 0 : routes.length - firstIndex;
+}
+
+export function closeDraftScreens(navigation: RootNavigation): void {
+  const screenCount = countDraftScreens(navigation);
+  if (screenCount > 0) navigation.dispatch(StackActions.pop(screenCount));
+}
+
+export function openShare(navigation: RootNavigation, share: IncomingShare): void {
+  // `navigate` would reuse an open screen of the same name, which may hold the user's input.
+  function pushScreen<Name extends keyof RootStackParamList>(
+    name: Name,
+    params: RootStackParamList[Name],
+  ): void {
+    navigation.dispatch(StackActions.push(name, params));
+  }
+
+  if (share.kind === 'images') return pushScreen('PhotoImport', { imageUris: share.uris });
+  const url = findPageUrl(share.text);
+  return url === null ? pushScreen('PasteImport', { text: share.text }) : pushScreen('WebImport', { url });
+}
