@@ -4,7 +4,7 @@ import type { StorageFailure } from '@domain/failure';
 import { succeedWith, type CancellableResult } from '@domain/result';
 import type { AppContext } from '../app-context';
 import type { LongOperationOptions } from '../long-operation';
-import { attemptCancellableWrite, reportProgress } from './cancellable-write';
+import { attemptCancellableWrite, createBatchListener } from './cancellable-write';
 
 /**
  * Adds the absent records of `collection` in one transaction, which a failure or a cancellation rolls
@@ -16,10 +16,7 @@ export function mergeCollection(
   options?: LongOperationOptions,
 ): Promise<CancellableResult<MergeReport, StorageFailure>> {
   return attemptCancellableWrite(context, options?.signal, async () => {
-    const report = await context.repositories.collection.mergeCollection(
-      collection,
-      options && ((completedCount, totalCount) => reportProgress(options, { completedCount, totalCount })),
-    );
-    return succeedWith(report);
+    const onBatch = options && createBatchListener(options);
+    return succeedWith(await context.repositories.collection.mergeCollection(collection, onBatch));
   });
 }

@@ -13,4 +13,5 @@ export type BackupFailure =
   | DecryptionFailure
   | { kind: 'passphraseTooShort' }
   | { kind: 'backupIncomplete' }
+  | { kind: 'backupNotSaved' }
   | { kind: 'deletionIncomplete' };

@@ -50,6 +50,11 @@ export function countCollection(
   };
 }
 
+/** Photos and planned meals cannot exist without a recipe. */
+export function isCollectionEmpty(counts: CollectionCounts): boolean {
+  return counts.recipeCount === 0 && counts.cookbookCount === 0;
+}
+
 /** Returns the fileUri of each photo and cover, once. */
 export function listFileUris({ recipes, cookbooks }: Collection): string[] {
   const photoUris = recipes.flatMap((recipe) => recipe.photos.map((photo) => photo.fileUri));

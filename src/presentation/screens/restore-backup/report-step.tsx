@@ -1,0 +1,54 @@
+import type { MergeReport } from '@domain/backup/plan-merge';
+import { Button } from '@presentation/components/buttons/button';
+import { Banner } from '@presentation/components/feedback/banner';
+import { EmptyState } from '@presentation/components/feedback/empty-state';
+import { ScreenBody } from '@presentation/components/layout/screen-body';
+import { RowContent } from '@presentation/components/lists/row-content';
+import { RowGroup } from '@presentation/components/lists/row-group';
+import { playSuccessHaptic } from '@presentation/haptics';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
+import { useEntitlementGate } from '@presentation/hooks/use-entitlement-gate';
+import { COUNT_NAMES } from '@presentation/strings/backup';
+import { restoreStrings } from '@presentation/strings/restore';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { COUNT_ICONS } from '../export-backup/count-grid';
+
+function describeOutcome({ added, skipped }: MergeReport): { title: string; message: string } {
+  if (COUNT_NAMES.every(([key]) => skipped[key] === 0)) return restoreStrings.allAdded;
+  return COUNT_NAMES.every(([key]) => added[key] === 0) ? restoreStrings.noneAdded : restoreStrings.someAdded;
+}
+
+export function ReportStep({ report }: { report: MergeReport }): ReactNode {
+  const navigation = useNavigation();
+  const { isUnlocked } = useEntitlementGate();
+  const { added, skipped } = report;
+  const outcome = describeOutcome(report);
+  const shownNames = COUNT_NAMES.filter(([key]) => key === 'recipeCount' || added[key] + skipped[key] > 0);
+  const hasLockedContent = !isUnlocked && added.cookbookCount + added.mealPlanEntryCount > 0;
+  useAnnouncement(outcome.title);
+  useEffect(() => playSuccessHaptic(), []);
+
+  function openLibrary(): void {
+    navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });
+  }
+
+  return (
+    <ScreenBody footer={<Button label={restoreStrings.openLibrary} onPress={openLibrary} />}>
+      <EmptyState icon="checkmark" {...outcome} />
+      <RowGroup>
+        {shownNames.map(([key, name]) => (
+          <RowContent
+            key={key}
+            icon={COUNT_ICONS[key]}
+            title={restoreStrings.formatAdded(added[key], name)}
+            value={skipped[key] > 0 ? restoreStrings.formatSkipped(skipped[key]) : undefined}
+          />
+        ))}
+      </RowGroup>
+      {hasLockedContent && (
+        <Banner tone="primary" icon="lock-closed-outline" message={restoreStrings.keptForLater} />
+      )}
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,15 @@
+export const exportStrings = {
+  title: 'Export & Backup',
+  backupSection: 'Backup',
+  backupNote: 'Your recipes live only on this phone. A backup is your second copy, photos included.',
+  exportSection: 'Export',
+  exportNote: 'Exports aren’t encrypted, so other apps can read them.',
+  emptyNote: 'Add a recipe or restore a backup, and you can export from here.',
+  csv: 'Export CSV',
+  csvDetail: 'For spreadsheets',
+  json: 'Export JSON',
+  jsonDetail: 'Everything except photo files',
+  pdf: 'Print / PDF',
+  pdfDetail: 'One cookbook or all recipes',
+  exporting: 'Preparing the export',
+};
