@@ -1,0 +1,74 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { mapFileUris, type Collection } from '../backup/collection';
+import { parseCollectionJson } from '../export/collection-json';
+import { isSchemaNode } from '../import/web/schema-node';
+import { failWith, succeedWith, type Result } from '../result';
+import type { RecipeDocument } from './collection-item';
+import { parseRecipesCsv } from './formats/csv';
+import { APP_RECIPE_EXTENSIONS, parseJsonRecipes } from './formats/json-recipes';
+import { parseRecipeKeeperHtml } from './formats/recipe-keeper';
+
+export type CollectionDocument = RecipeDocument | { format: 'keepspoon'; collection: Collection };
+
+const CSV_EXTENSIONS = ['csv', 'tsv'];
+const JSON_EXTENSIONS = ['json', 'jsonld', ...APP_RECIPE_EXTENSIONS];
+const JSON_START = /^(\{\s*["'}/\w]|\[\s*[{\]])/;
+const UNKNOWN_FORMAT = failWith({ kind: 'unknownCollectionFormat' });
+
+/** Returns the extension of `path` in lower case, without its dot. */
+export function getFileExtension(path: string): string {
+  return /\.(\w+)$/.exec(path)?.[1]?.toLowerCase() ?? '';
+}
+
+export function hasRecipeFileExtension(path: string): boolean {
+  return [...CSV_EXTENSIONS, ...JSON_EXTENSIONS, 'html'].includes(getFileExtension(path));
+}
+
+/** Returns null unless `bytes` are text in the encoding of their byte order mark, or else in UTF-8. */
+function decodeText(bytes: Uint8Array): string | null {
+  try {
+    const text = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
+    return text.includes('\0') ? null : text;
+  } catch {
+    return null;
+  }
+}
+
+function parseJsonDocument(text: string, extension: string): Result<CollectionDocument> {
+  let root: unknown;
+  try {
+    root = JSON.parse(text);
+  } catch {
+    return failWith({ kind: 'jsonSyntaxInvalid' });
+  }
+  if (Array.isArray(root) && root.length === 0) return failWith({ kind: 'collectionEmpty' });
+  if (isSchemaNode(root) && 'schemaVersion' in root && !('@type' in root)) {
+    const parsed = parseCollectionJson(root);
+    if (parsed.status === 'failed') return parsed;
+    // A JSON export names its photos and covers but does not hold their files.
+    return succeedWith({ format: 'keepspoon', collection: mapFileUris(parsed.value, () => null) });
+  }
+  const document = parseJsonRecipes(root, extension);
+  return document ? succeedWith(document) : UNKNOWN_FORMAT;
+}
+
+/** The content of uncompressed `bytes` decides the format. `path` decides which failure fits best. */
+export function parseCollectionFile(bytes: Uint8Array, path: string): Result<CollectionDocument> {
+  const extension = getFileExtension(path);
+  const text = decodeText(bytes);
+  if (text === null) {
+    const isTextFile = extension === 'txt' || hasRecipeFileExtension(path);
+    return isTextFile ? failWith({ kind: 'textEncodingInvalid' }) : UNKNOWN_FORMAT;
+  }
+
+  const trimmedText = text.trim();
+  if (trimmedText === '') return failWith({ kind: 'collectionEmpty' });
+  if (JSON_START.test(trimmedText)) return parseJsonDocument(trimmedText, extension);
+  const htmlDocument = trimmedText.startsWith('<') ? parseRecipeKeeperHtml(text) : null;
+  if (htmlDocument) return succeedWith(htmlDocument);
+
+  const csvDocument = parseRecipesCsv(text);
+  const hasCsvHeader = csvDocument.status === 'ok' || csvDocument.failure.kind !== 'csvHeaderMissing';
+  if (hasCsvHeader || CSV_EXTENSIONS.includes(extension)) return csvDocument;
+  return JSON_EXTENSIONS.includes(extension) ? parseJsonDocument(trimmedText, extension) : UNKNOWN_FORMAT;
+}
