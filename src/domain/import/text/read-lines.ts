@@ -3,7 +3,7 @@ import { collapseWhitespace } from '@domain/text/normalize-text';
 import { isDecorationLine } from './markdown';
 import { createTextLine, type TextLine } from './text-line';
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // The zero-width joiner and non-joiner are kept, because emoji and Persian spelling depend on them.
 const INVISIBLE_CHARACTERS = /[\0\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF\uFFFC]/g;
 const QUOTE_PREFIX = /^>[> ]*/;
