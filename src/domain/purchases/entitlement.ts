@@ -20,4 +20,6 @@ export const LOCKED_ENTITLEMENT: Entitlement = {
 export interface EntitlementRepository {
   getEntitlement(): Promise<Entitlement>;
   saveEntitlement(entitlement: Entitlement): Promise<void>;
+  /** Stores and returns the result of `update`. No other write runs between the read and the write. */
+  updateEntitlement(update: (entitlement: Entitlement) => Entitlement): Promise<Entitlement>;
 }

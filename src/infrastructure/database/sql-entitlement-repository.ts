@@ -1,4 +1,9 @@
-import { LOCKED_ENTITLEMENT, type EntitlementRepository } from '@domain/purchases/entitlement';
+import type { SqlConnection } from '@domain/device/sql-connection';
+import {
+  LOCKED_ENTITLEMENT,
+  type Entitlement,
+  type EntitlementRepository,
+} from '@domain/purchases/entitlement';
 import type { Database } from './database';
 import { upsertRows } from './sql';
 
@@ -10,32 +15,46 @@ interface EntitlementRow {
   has_pending_purchase: number;
 }
 
+async function readEntitlement(connection: SqlConnection): Promise<Entitlement> {
+  const [row] = await connection.getAllAsync<EntitlementRow>('SELECT * FROM entitlement', []);
+  if (row === undefined) return LOCKED_ENTITLEMENT;
+  return {
+    unlocked: row.unlocked === 1,
+    productId: row.product_id,
+    purchaseToken: row.purchase_token,
+    verifiedAt: row.verified_at,
+    hasPendingPurchase: row.has_pending_purchase === 1,
+  };
+}
+
+function writeEntitlement(connection: SqlConnection, entitlement: Entitlement): Promise<void> {
+  const row = {
+    id: 1,
+    unlocked: Number(entitlement.unlocked),
+    product_id: entitlement.productId,
+    purchase_token: entitlement.purchaseToken,
+    verified_at: entitlement.verifiedAt,
+    has_pending_purchase: Number(entitlement.hasPendingPurchase),
+  };
+  return upsertRows(connection, 'entitlement', 'id', [row]);
+}
+
 export function createSqlEntitlementRepository(database: Database): EntitlementRepository {
   return {
-    async getEntitlement() {
-      const [row] = await database.runTask((connection) =>
-        connection.getAllAsync<EntitlementRow>('SELECT * FROM entitlement', []),
-      );
-      if (row === undefined) return LOCKED_ENTITLEMENT;
-      return {
-        unlocked: row.unlocked === 1,
-        productId: row.product_id,
-        purchaseToken: row.purchase_token,
-        verifiedAt: row.verified_at,
-        hasPendingPurchase: row.has_pending_purchase === 1,
-      };
+    getEntitlement() {
+      return database.runTask(readEntitlement);
     },
 
     saveEntitlement(entitlement) {
-      const row = {
-        id: 1,
-        unlocked: Number(entitlement.unlocked),
-        product_id: entitlement.productId,
-        purchase_token: entitlement.purchaseToken,
-        verified_at: entitlement.verifiedAt,
-        has_pending_purchase: Number(entitlement.hasPendingPurchase),
-      };
-      return database.runTask((connection) => upsertRows(connection, 'entitlement', 'id', [row]));
+      return database.runTask((connection) => writeEntitlement(connection, entitlement));
+    },
+
+    updateEntitlement(update) {
+      return database.runTask(async (connection) => {
+        const entitlement = update(await readEntitlement(connection));
+        await writeEntitlement(connection, entitlement);
+        return entitlement;
+      });
     },
   };
 }

@@ -10,21 +10,23 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CookbooksIllustration } from './cookbooks-illustration';
 import { MealPlanIllustration } from './meal-plan-illustration';
+import { PendingBanner } from './pending-banner';
 
 const DISC_DIAMETER = 212;
 
 /** What a paid tab shows below its header to a user without the entitlement. */
 export function LockedExplainer({ feature }: { feature: keyof typeof lockedFeatureStrings }): ReactNode {
   const styles = useStyles();
-  const { openPaywall } = useEntitlementGate();
+  const { openPaywall, startRestore } = useEntitlementGate();
   const { title, message } = lockedFeatureStrings[feature];
 
   return (
     <ScreenBody
       footer={
         <View style={styles.column}>
+          <PendingBanner />
           <Button label={purchaseStrings.unlock} onPress={openPaywall} />
-          <Button variant="text" isCompact label={purchaseStrings.restore} onPress={openPaywall} />
+          <Button variant="text" isCompact label={purchaseStrings.restore} onPress={startRestore} />
         </View>
       }
     >

@@ -1,17 +1,28 @@
+import {
+  OpenPurchaseSheetContext,
+  type PurchaseSheetRequest,
+} from '@presentation/hooks/use-entitlement-gate';
 import { useState, type ReactNode } from 'react';
-import { Sheet } from '../components/sheets/sheet';
-import { OpenPaywallContext } from '../hooks/use-entitlement-gate';
+import { PaywallSheet } from './paywall-sheet';
+import { RestoreSheet } from './restore-sheet';
+import { useEntitlementFeedback } from './use-entitlement-feedback';
+import { usePurchaseSync } from './use-purchase-sync';
 
+/** Owns the purchase sheets, because an unlock can unmount the component that opened one. */
 export function PaywallProvider({ children }: { children: ReactNode }): ReactNode {
-  const [request, setRequest] = useState<{ onUnlocked?: () => void } | null>(null);
+  const [request, setRequest] = useState<PurchaseSheetRequest | null>(null);
+  usePurchaseSync();
+  useEntitlementFeedback(request !== null);
+
+  function closeSheet(): void {
+    setRequest(null);
+  }
+
   return (
-    <OpenPaywallContext value={(onUnlocked) => setRequest({ onUnlocked })}>
+    <OpenPurchaseSheetContext value={setRequest}>
       {children}
-      {request !== null && (
-        <Sheet title="Cookbook Pack" onClose={() => setRequest(null)}>
-          {null}
-        </Sheet>
-      )}
-    </OpenPaywallContext>
+      {request?.kind === 'paywall' && <PaywallSheet onUnlocked={request.onUnlocked} onClose={closeSheet} />}
+      {request?.kind === 'restore' && <RestoreSheet onClose={closeSheet} />}
+    </OpenPurchaseSheetContext>
   );
 }

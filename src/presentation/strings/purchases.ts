@@ -6,7 +6,39 @@ export const purchaseStrings = {
   payOnce: 'Pay once. No subscription.',
   unlock: 'Unlock',
   unlockPack: 'Unlock Cookbook Pack',
+  formatUnlockFor: (localizedPrice: string): string => `Unlock for ${localizedPrice}`,
+  loadingPrice: 'Getting the price…',
+  purchasing: 'Waiting for the store…',
+  alreadyOwned: 'You’ve bought this before. Restoring it is free.',
+  pendingTitle: 'Waiting for approval',
+  pendingMessage: 'The Cookbook Pack unlocks by itself once your payment is approved.',
+  unlockedTitle: 'Cookbook Pack unlocked',
+  unlockedMessage: 'It’s all yours. Thank you!',
+  continue: 'Continue',
+  refunded: 'The Cookbook Pack was refunded. Nothing was deleted.',
+
   restore: 'Restore purchases',
+  restoring: 'Checking the store…',
+  restoringTitle: 'Looking for your purchase',
+  restoringMessage: 'Restoring is free. The store may ask you to sign in.',
+  restoredTitle: 'Cookbook Pack restored',
+  restoredMessage: 'Welcome back. You weren’t charged.',
+  nothingToRestoreTitle: 'Nothing to restore',
+  nothingToRestoreMessage:
+    'This store account has no Cookbook Pack. If you bought it with another, sign in to that one and try again.',
+  nothingToRestoreWhileUnlocked:
+    'This store account has no Cookbook Pack, but it stays unlocked on this phone.',
+  nothingToRestoreBanner:
+    'Nothing to restore. If you bought it with another store account, sign in to that one.',
+  restoreFailedTitle: 'Couldn’t restore',
+};
+
+export const packFeatureStrings = {
+  cookbooks: { title: 'Cookbooks', detail: 'Your own groups, order and covers' },
+  mealPlan: { title: 'Meal plan', detail: 'Recipes for each day of the week' },
+  units: { title: 'US and metric units', detail: 'On every recipe' },
+  bulkActions: { title: 'Edit many at once', detail: 'Retag, move or delete' },
+  pdf: { title: 'Print and PDF', detail: 'One cookbook or everything' },
 };
 
 export const lockedFeatureStrings = {
@@ -21,5 +53,9 @@ export const lockedFeatureStrings = {
 };
 
 export const purchaseFailureMessages: FailureMessages<PurchaseFailure> = {
-  storeUnreachable: 'Couldn’t reach the store.',
+  storeUnreachable: 'Couldn’t reach the store. Check your connection and try again.',
+  storeRefused: 'The store didn’t accept that. Check your store account and try again.',
+  productUnavailable: 'The store isn’t offering the Cookbook Pack right now. Please try again later.',
+  entitlementNotStored:
+    'Your purchase is safe, but this phone couldn’t save it. Free some space and try again; you won’t pay twice.',
 };
