@@ -21,7 +21,7 @@ function formatOtherCookbooks(names: readonly string[]): string {
 }
 
 export const cookbookStrings = {
-  formatCookbookCount: (count: number): string => formatCount(count, 'cookbook'),
+  formatCookbookCount: (count: number): string => (count === 0 ? 'None yet' : formatCount(count, 'cookbook')),
   formatRecipeCount: (count: number): string =>
     count === 0 ? 'No recipes yet' : formatCount(count, 'recipe'),
   emptyTitle: 'Start your first cookbook',
@@ -56,11 +56,8 @@ export const cookbookDetailStrings = {
   options: 'Cookbook options',
   addRecipes: 'Add recipes',
   exportPdf: 'Export PDF',
-  recipes: 'Recipes',
   emptyTitle: 'No recipes here yet',
   emptyMessage: 'Choose some from your library, then drag them into the order you like.',
-  missingTitle: 'This cookbook is gone',
-  missingMessage: 'It was deleted. Go back to see your other cookbooks.',
   formatPickerTitle: (name: string): string => `Add to “${name}”`,
   formatAdded: (count: number): string => `Added ${formatCount(count, 'recipe')}`,
   rename: 'Rename',
@@ -85,7 +82,6 @@ export const cookbookDetailStrings = {
 export const coverStrings = {
   changeCover: 'Change cover',
   title: 'Choose a cover',
-  gallery: 'Choose from gallery',
   mosaic: 'Automatic',
   mosaicDescription: 'A mosaic of its recipes’ photos',
   recipePhotos: 'Recipe photos',

@@ -46,12 +46,12 @@ export const mealPlanStrings = {
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   currentWeek: 'Back to this week',
-  nothingPlanned: NOTHING_PLANNED,
   addToMealPlan: 'Add to meal plan',
   formatWeekRange,
   formatWeekSubtitle,
   formatRelativeDay,
   formatDaySummary,
+  formatMealCount: (count: number): string => (count === 0 ? NOTHING_PLANNED : formatCount(count, 'recipe')),
   formatWeekday: (date: LocalDate): string => dayjs(date).format('ddd'),
   formatDayOfMonth: (date: LocalDate): string => dayjs(date).format('D'),
   formatPlanDay: (date: LocalDate, isToday = false): string =>
@@ -62,5 +62,5 @@ export const mealPlanStrings = {
     count === 1
       ? `Planned for ${formatDay(date)}`
       : `Planned ${formatCount(count, 'recipe')} for ${formatDay(date)}`,
-  formatRemoved: (title: string): string => `Took “${title}” off the plan`,
+  formatRemoved: (date: LocalDate): string => `Removed from ${formatDay(date)}`,
 };

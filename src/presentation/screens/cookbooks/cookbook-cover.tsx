@@ -1,5 +1,6 @@
 import type { CookbookSummary } from '@domain/cookbooks/cookbook';
 import { Icon } from '@presentation/components/media/icon';
+import { StoredImage } from '@presentation/components/media/stored-image';
 import { Thumbnail } from '@presentation/components/media/thumbnail';
 import { createThemedStyles } from '@presentation/theme/theme';
 import type { ReactNode } from 'react';
@@ -13,6 +14,8 @@ interface CookbookCoverProps {
   cookbook: CoverPhotos;
   /** The size of the icon that a cookbook without photos shows. */
   iconSize: number;
+  /** Shows a single photo from its full file, because a thumbnail would blur at this size. */
+  isLarge?: boolean;
   /** Gives the size and the corner radius. */
   style: StyleProp<ViewStyle>;
 }
@@ -24,9 +27,10 @@ function splitIntoColumns(fileUris: readonly string[]): string[][] {
 }
 
 /** The chosen cover or, without one, a mosaic of the recipes' photos. */
-export function CookbookCover({ cookbook, iconSize, style }: CookbookCoverProps): ReactNode {
+export function CookbookCover({ cookbook, iconSize, isLarge = false, style }: CookbookCoverProps): ReactNode {
   const styles = useStyles();
   const fileUris = cookbook.coverPhotoUri === null ? cookbook.mosaicFileUris : [cookbook.coverPhotoUri];
+  const Photo = isLarge && fileUris.length === 1 ? StoredImage : Thumbnail;
 
   if (fileUris.length === 0) {
     return (
@@ -40,7 +44,7 @@ export function CookbookCover({ cookbook, iconSize, style }: CookbookCoverProps)
       {splitIntoColumns(fileUris).map((column, columnIndex) => (
         <View key={columnIndex} style={styles.column}>
           {column.map((fileUri) => (
-            <Thumbnail key={fileUri} fileUri={fileUri} style={styles.photo} />
+            <Photo key={fileUri} fileUri={fileUri} style={styles.photo} />
           ))}
         </View>
       ))}

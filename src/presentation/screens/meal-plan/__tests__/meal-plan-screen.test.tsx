@@ -1,0 +1,109 @@
+import { act, screen } from '@testing-library/react-native';
+import { advanceTime, openTab, pressButton, pressControl, renderApp } from '@tests/support/render-app';
+import { seedRecipe } from '@tests/support/seed-recipes';
+import { createTestContext } from '@tests/support/test-device';
+import { AppState } from 'react-native';
+
+/** `localTime` has no offset, so it names the same date in every time zone. */
+async function renderLibraryAt(localTime: string) {
+  jest.setSystemTime(new Date(localTime));
+  const { device, context } = await createTestContext({ isUnlocked: true });
+  await seedRecipe(context);
+  return renderApp(device);
+}
+
+async function renderMealPlanAt(localTime = '2027-01-08T23:00') {
+  await renderLibraryAt(localTime);
+  await openTab('Meal Plan');
+}
+
+async function planLemonRice(dayLabel: string) {
+  await pressButton(`Plan ${dayLabel}`);
+  await pressControl('checkbox', 'Lemon Rice');
+  await pressButton('Add 1 recipe');
+}
+
+function listButtonLabels(name: RegExp) {
+  return screen.queryAllByLabelText(name).map((button) => button.props.accessibilityLabel);
+}
+
+describe('the Meal Plan screen', () => {
+  it('shows Monday to Sunday on a Sunday, with today marked', async () => {
+    await renderMealPlanAt('2027-01-03T12:00');
+
+    expect(listButtonLabels(/^Plan /)).toEqual([
+      'Plan Monday, Dec 28',
+      'Plan Tuesday, Dec 29',
+      'Plan Wednesday, Dec 30',
+      'Plan Thursday, Dec 31',
+      'Plan Friday, Jan 1',
+      'Plan Saturday, Jan 2',
+      'Plan today, Sunday, Jan 3',
+    ]);
+  });
+
+  it('keeps an entry in its own week', async () => {
+    await renderMealPlanAt();
+    await pressButton('Next week');
+    await planLemonRice('Tuesday, Jan 12');
+
+    await pressButton('Back to this week');
+    expect(listButtonLabels(/^Lemon Rice/)).toEqual([]);
+    await pressButton('Next week');
+
+    expect(listButtonLabels(/^Lemon Rice/)).toEqual(['Lemon Rice, Tuesday, Jan 12']);
+  });
+
+  it('removes one entry of a repeated recipe', async () => {
+    await renderMealPlanAt();
+    await planLemonRice('Monday, Jan 4');
+    await planLemonRice('Sunday, Jan 10');
+
+    await pressButton('Remove Lemon Rice from Monday, Jan 4');
+
+    expect(listButtonLabels(/^Lemon Rice/)).toEqual(['Lemon Rice, Sunday, Jan 10']);
+  });
+
+  it('opens the recipe of an entry', async () => {
+    await renderMealPlanAt();
+    await planLemonRice('Monday, Jan 4');
+
+    await pressButton('Lemon Rice, Monday, Jan 4');
+
+    expect(screen.getByText('Boil the rice.')).toBeVisible();
+  });
+
+  it('moves today at midnight', async () => {
+    await renderMealPlanAt('2027-01-08T23:59:50');
+
+    await advanceTime(10_000);
+
+    expect(listButtonLabels(/^Plan today/)).toEqual(['Plan today, Saturday, Jan 9']);
+  });
+
+  it('shows the new week when the app returns from the background after midnight', async () => {
+    const addListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+    await renderMealPlanAt('2027-01-10T23:00');
+
+    // The clock moves, but no timer fires, as in the background.
+    jest.setSystemTime(new Date('2027-01-11T07:00'));
+    await act(() => addListener.mock.calls.forEach(([, listener]) => listener('active')));
+    await advanceTime();
+
+    expect(screen.getByText('This week · Jan 11 – 17')).toBeVisible();
+    expect(listButtonLabels(/^Plan today/)).toEqual(['Plan today, Monday, Jan 11']);
+  });
+});
+
+describe('Add to meal plan', () => {
+  it('plans the recipe for the chosen day, and then shows that day', async () => {
+    const device = await renderLibraryAt('2026-12-31T23:00');
+    await pressButton('Lemon Rice');
+    await pressButton('Add to meal plan');
+
+    await pressButton('Tomorrow');
+
+    expect(device.selectRows('SELECT date FROM meal_plan_entries')).toEqual([{ date: '2027-01-01' }]);
+    expect(screen.getByRole('button', { name: 'Add to meal plan, Tomorrow' })).toBeVisible();
+  });
+});
