@@ -1,5 +1,5 @@
 import type { CountedTag } from '@domain/tags/tag';
-import { createSearchText } from '@domain/text/normalize-text';
+import { collapseWhitespace, createSearchText } from '@domain/text/normalize-text';
 import { EmptyState } from '@presentation/components/feedback/empty-state';
 import { SearchField } from '@presentation/components/inputs/search-field';
 import { Section } from '@presentation/components/layout/section';
@@ -33,7 +33,7 @@ export function TagList({ tags, onRename, onDelete }: TagListProps): ReactNode {
   const listRef = useRef<FlashListRef<CountedTag>>(null);
   const [searchText, setSearchText] = useState('');
   const entries = createSortedEntries(tags);
-  const query = createSearchText(searchText);
+  const query = createSearchText(collapseWhitespace(searchText));
   const matchingTags = entries.filter(({ searchKey }) => searchKey.includes(query)).map(({ tag }) => tag);
   useAnnouncement(matchingTags.length === 0 ? manageTagsStrings.noResultsTitle : null);
 
