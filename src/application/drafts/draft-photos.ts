@@ -54,6 +54,13 @@ function enqueueImages(
   return lastImageTask;
 }
 
+export function removeUnreadableImages(context: AppContext): void {
+  const { queuedImages } = context.stores.draft.getState();
+  for (const { id, status } of queuedImages) {
+    if (status === 'unreadable') void removeDraftPhoto(context, id);
+  }
+}
+
 /**
  * Stores each image and appends it to the draft's photos. An image that fails stays in queuedImages
  * with the cause as its status, and the others are still added.
@@ -63,6 +70,7 @@ export function addDraftPhotos(
   uris: readonly string[],
   { isSource }: Pick<Photo, 'isSource'>,
 ): Promise<void> {
+  removeUnreadableImages(context);
   const sources = uris.map((uri) => ({ uri, isSource }));
   return enqueueImages(context, sources);
 }

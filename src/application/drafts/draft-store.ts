@@ -14,6 +14,8 @@ export interface DraftState {
   queuedImages: QueuedImage[];
   /** Resolves once every image that was queued so far has been processed. */
   lastImageTask: Promise<void>;
+  /** The id of the draft that is being saved as a recipe. */
+  savingDraftId: string | null;
 }
 
 export type DraftStore = StoreApi<DraftState>;
@@ -23,5 +25,10 @@ export function createDraftStore(persistedDraft: RecipeDraft | null): DraftStore
     draft: persistedDraft,
     queuedImages: [],
     lastImageTask: Promise.resolve(),
+    savingDraftId: null,
   }));
+}
+
+export function countImages(images: readonly QueuedImage[], status: QueuedImage['status']): number {
+  return images.filter((image) => image.status === status).length;
 }

@@ -1,0 +1,53 @@
+import { removeListMarker } from '../import/text/list-marker';
+import { isHeadingLine } from '../ingredients/heading';
+import type { DraftRow } from './recipe-draft';
+
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+
+export interface RowEdit {
+  kind: 'typing' | 'return' | 'paste';
+  /** The texts of the new rows above the edited row. */
+  precedingTexts: string[];
+  /** The text that stays in the edited row. */
+  text: string;
+}
+
+/**
+ * Interprets the change of a row's input from `previousText` to `text`. The edited row keeps the last
+ * line, so the focus never moves and a keystroke right after Return cannot reach the wrong row.
+ */
+export function parseRowEdit(previousText: string, text: string): RowEdit {
+  const lines = text.split(LINE_BREAK);
+  const addedLineCount = lines.length - previousText.split(LINE_BREAK).length;
+  if (addedLineCount <= 0) return { kind: 'typing', precedingTexts: [], text };
+
+  const kind = addedLineCount === 1 && text.length <= previousText.length + 1 ? 'return' : 'paste';
+  const texts = lines.map((line) => (kind === 'paste' ? removeListMarker(line) : line.trim()));
+  return { kind, precedingTexts: texts.slice(0, -1).filter((line) => line !== ''), text: texts.at(-1) ?? '' };
+}
+
+export function applyRowEdit(
+  rows: readonly DraftRow[],
+  key: string,
+  edit: RowEdit,
+  createKey: () => string,
+): DraftRow[] {
+  const precedingRows = edit.precedingTexts.map((text) => ({ key: createKey(), text }));
+  return rows.flatMap((row) => (row.key === key ? [...precedingRows, { key, text: edit.text }] : row));
+}
+
+/** The only row is emptied instead, so that there is always one to type in. */
+export function removeRow(rows: readonly DraftRow[], key: string): DraftRow[] {
+  const otherRows = rows.filter((row) => row.key !== key);
+  return otherRows.length > 0 ? otherRows : [{ key, text: '' }];
+}
+
+/** Numbers the rows from 1. A heading gets null and is not counted. */
+export function listRowNumbers(rows: readonly DraftRow[]): (number | null)[] {
+  let rowNumber = 0;
+  return rows.map((row) => (isHeadingLine(row.text) ? null : ++rowNumber));
+}
+
+export function countFilledRows(rows: readonly DraftRow[]): number {
+  return rows.filter(({ text }) => text.trim() !== '' && !isHeadingLine(text)).length;
+}

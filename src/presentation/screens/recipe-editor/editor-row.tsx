@@ -1,0 +1,114 @@
+import type { RowField } from '@domain/drafts/recipe-draft';
+import { isFlaggedLine } from '@domain/ingredients/heading';
+import { IconButton } from '@presentation/components/buttons/icon-button';
+import { Icon } from '@presentation/components/media/icon';
+import { FlagMarker } from '@presentation/components/recipes/flag-marker';
+import { StepNumber } from '@presentation/components/recipes/step-number';
+import { editorStrings } from '@presentation/strings/editor';
+import { createThemedStyles } from '@presentation/theme/theme';
+import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useDraftState } from './editor-context';
+import { ReorderHandle } from './reorder-grid';
+import { RowInput } from './row-input';
+import type { RowActions } from './use-row-actions';
+
+const AVERAGE_CHARACTER_WIDTH = 8;
+
+interface EditorRowProps {
+  field: RowField;
+  rowKey: string;
+  index: number;
+  isLast: boolean;
+  /** Null for a heading. */
+  rowNumber: number | null;
+  actions: RowActions;
+}
+
+export function EditorRow({ field, rowKey, index, isLast, rowNumber, actions }: EditorRowProps): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // The grid unmounts a removed row one commit after the draft has lost it.
+  const text = useDraftState(({ draft }) => draft[field].find((row) => row.key === rowKey)?.text ?? '');
+  const [isFocused, setIsFocused] = useState(false);
+
+  const strings = editorStrings[field];
+  const label = strings.formatRowLabel(rowNumber);
+  const isStep = field === 'steps';
+  const isNumbered = isStep && rowNumber !== null;
+  const isFlagged = !isStep && !isFocused && isFlaggedLine(text);
+  const isOnlyBlankRow = index === 0 && isLast && text === '';
+  // With this basis the marker stays beside a short line and wraps below a long one.
+  const flexBasis = isFlagged ? text.length * AVERAGE_CHARACTER_WIDTH * fontScale : '100%';
+
+  return (
+    <View
+      style={[styles.row, isStep ? styles.card : index > 0 && styles.divided, isFocused && styles.focused]}
+    >
+      <ReorderHandle
+        itemLabel={label}
+        index={index}
+        isLast={isLast}
+        onMove={actions.moveRow}
+        style={[styles.handle, isStep && styles.stepHandle, isNumbered && styles.numberedHandle]}
+      >
+        {isNumbered && <StepNumber value={rowNumber} />}
+        <Icon name="reorder-two-outline" size={20} color="textSecondary" />
+      </ReorderHandle>
+      <View style={styles.content}>
+        <RowInput
+          rowKey={rowKey}
+          text={text}
+          actions={actions}
+          aria-label={label}
+          placeholder={index === 0 ? strings.firstPlaceholder : strings.placeholder}
+          variant={rowNumber === null ? 'bodyStrong' : isStep ? 'step' : 'body'}
+          autoCapitalize={isStep ? 'sentences' : 'none'}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, isNumbered && styles.numberedInput, { flexBasis }]}
+        />
+        {isFlagged && (
+          <View style={styles.marker}>
+            <FlagMarker />
+          </View>
+        )}
+      </View>
+      {!isOnlyBlankRow && (
+        <IconButton
+          icon="close"
+          variant="plain"
+          diameter={32}
+          label={editorStrings.formatRemoveLabel(label)}
+          onPress={() => actions.deleteRow(rowKey)}
+          style={styles.remove}
+        />
+      )}
+    </View>
+  );
+}
+
+const ROW_HEIGHT = 48;
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', backgroundColor: colors.surface },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  card: { borderWidth: 1, borderColor: colors.divider, borderRadius: RADII.card },
+  focused: { backgroundColor: colors.primaryContainer },
+  handle: { width: SIZES.touchTarget, minHeight: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  stepHandle: { width: SIZES.row },
+  numberedHandle: { gap: 2, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  input: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: ROW_HEIGHT,
+    paddingTop: 13,
+    paddingBottom: 13,
+    textAlignVertical: 'top',
+  },
+  numberedInput: { minHeight: 68 },
+  marker: { maxWidth: '100%', marginTop: -SPACING.sm, marginBottom: SPACING.md, pointerEvents: 'none' },
+  remove: { minHeight: ROW_HEIGHT },
+}));

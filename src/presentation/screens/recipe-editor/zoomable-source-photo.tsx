@@ -1,0 +1,53 @@
+import type { ImageSize } from '@domain/photos/image-encoder';
+import type { Photo } from '@domain/photos/photo';
+import { StoredImage } from '@presentation/components/media/stored-image';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+
+interface ZoomableSourcePhotoProps {
+  photo: Photo;
+  label: string;
+  viewportSize: ImageSize;
+  onSwipe: (offset: 1 | -1) => void;
+}
+
+/** A landscape photo is shown whole. A portrait page would then be illegible, so it fills the width and pans. */
+export function ZoomableSourcePhoto({
+  photo,
+  label,
+  viewportSize,
+  onSwipe,
+}: ZoomableSourcePhotoProps): ReactNode {
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+  const aspectRatio = photo.width / photo.height;
+  const size = fitContainer(
+    aspectRatio,
+    aspectRatio > 1 ? viewportSize : { ...viewportSize, height: Infinity },
+  );
+
+  function panToTop(): void {
+    zoomRef.current?.setTransformState({ scale: 1, translateX: 0, translateY: size.height / 2 }, false);
+  }
+
+  return (
+    <ResumableZoom
+      ref={zoomRef}
+      extendGestures
+      onSwipe={(direction) => {
+        if (direction === 'left' || direction === 'right') onSwipe(direction === 'left' ? 1 : -1);
+      }}
+    >
+      {/* The pan is clamped to the sizes that ResumableZoom measures in the same layout pass. */}
+      <View onLayout={() => requestAnimationFrame(panToTop)}>
+        <StoredImage
+          fileUri={photo.fileUri}
+          accessible
+          accessibilityLabel={label}
+          allowDownscaling={false}
+          style={size}
+        />
+      </View>
+    </ResumableZoom>
+  );
+}
