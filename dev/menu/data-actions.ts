@@ -1,4 +1,5 @@
 import { PHOTO_DIRECTORY } from '@domain/photos/photo';
+import { EMPTY_FILTER } from '@domain/recipes/recipe-query';
 import { DATABASE_NAME } from '@infrastructure/database/expo-sql-connection';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import type { DevDevice } from '../dev-device';
@@ -13,6 +14,12 @@ async function deleteInstalledData({
   await closeSqlConnection();
   await deleteDatabaseAsync(DATABASE_NAME);
   await fileSystem.deleteDirectory(fileSystem.documentDirectoryUri + PHOTO_DIRECTORY);
+}
+
+/** The running app is not notified, so its lists keep recipes that no longer exist. */
+async function deleteRecipeRows(device: DevDevice): Promise<void> {
+  const { recipes } = (await openDevContext(device)).repositories;
+  await recipes.deleteRecipes(await recipes.listRecipeIds({ ...EMPTY_FILTER, sortOrder: 'title' }));
 }
 
 export const DATA_ACTIONS: DevAction[] = [
@@ -31,6 +38,7 @@ export const DATA_ACTIONS: DevAction[] = [
     run: (device) => openDevContext(device).then(loadEdgeCaseRecipes),
     restartsApp: true,
   },
+  { label: 'Delete recipes without a reload', run: deleteRecipeRows },
   { label: 'Restart the app', run: () => undefined, restartsApp: true },
   { label: 'Reinstall the app', run: deleteInstalledData, restartsApp: true },
 ];
