@@ -99,6 +99,8 @@ async function createAndSendPdf(
   await context.fileSystem.moveFile(pdfResult.value, pdfUri);
   if (options.signal.aborted) return CANCELLED;
 
+  // On iOS the next call lasts for as long as the dialog is open.
+  options.onProgress({ phase: 'ready', completedCount: 1, totalCount: 1 });
   if (request.destination === 'printDialog') await context.printer.printPdf(pdfUri);
   else await context.shareSheet.shareFile(pdfUri, 'pdf');
   return succeedWith({ missingPhotoCount });

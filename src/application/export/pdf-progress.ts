@@ -1,7 +1,7 @@
 import type { CountProgress, LongOperationOptions } from '../long-operation';
 
 /** In the order in which they run. `rendering` includes the printer, which reports no progress. */
-export type PdfPhase = 'reading' | 'measuring' | 'photos' | 'rendering';
+export type PdfPhase = 'reading' | 'measuring' | 'photos' | 'rendering' | 'ready';
 
 export interface PdfProgress extends CountProgress {
   phase: PdfPhase;

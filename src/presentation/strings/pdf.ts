@@ -27,6 +27,7 @@ function formatProgress({ phase, completedCount, totalCount }: PdfProgress): str
     measuring: `Laying out recipe ${count}`,
     photos: `Photo ${count}`,
     rendering: 'Putting the pages together',
+    ready: 'Ready',
   }[phase];
 }
 

@@ -1,21 +1,23 @@
 import type { ImageSize } from '@domain/photos/image-encoder';
 import type { Recipe } from '@domain/recipes/recipe';
 import type { PageLayout } from '../printer';
+import { LONG_TITLE_MIN_LENGTH, SIDE_PHOTO_WIDTH_FRACTION, TEXT_WIDTH_FRACTION } from './book-styles';
 import { getPrintableSize } from './page-layout';
 
 /** With fewer pixels, a photo looks blurred at page width. */
 const BANNER_MIN_PIXEL_WIDTH = 720;
-const BANNER_MIN_ASPECT_RATIO = 1.5;
-const BANNER_MAX_ASPECT_RATIO = 2.6;
-const SIDE_MIN_ASPECT_RATIO = 0.8;
+const BANNER_ASPECT_RATIOS = { min: 1.5, max: 2.5 };
+const SIDE_ASPECT_RATIOS = { min: 0.8, max: 1.9 };
 
 // Approximate metrics of book-styles.ts, in points. An underestimate only adds a page.
-const FIXED_HEIGHT = 125;
-const TITLE_METRICS = { charactersPerLine: 30, lineHeight: 33, gap: 0 };
-const INGREDIENT_METRICS = { charactersPerLine: 30, lineHeight: 14, gap: 7 };
-const STEP_METRICS = { charactersPerLine: 50, lineHeight: 16, gap: 8 };
-const NOTE_METRICS = { charactersPerLine: 88, lineHeight: 15, gap: 60 };
-const SOURCE_METRICS = { charactersPerLine: 110, lineHeight: 12, gap: 14 };
+const FIXED_HEIGHT = 90;
+const META_LINE_HEIGHT = 35;
+const TITLE_METRICS = { charactersPerLine: 33, lineHeight: 33, gap: META_LINE_HEIGHT };
+const LONG_TITLE_METRICS = { charactersPerLine: 48, lineHeight: 23, gap: META_LINE_HEIGHT };
+const INGREDIENT_METRICS = { charactersPerLine: 31, lineHeight: 14, gap: 7 };
+const STEP_METRICS = { charactersPerLine: 52, lineHeight: 16, gap: 8 };
+const NOTE_METRICS = { charactersPerLine: 88, lineHeight: 15, gap: 58 };
+const SOURCE_METRICS = { charactersPerLine: 110, lineHeight: 12, gap: 12 };
 
 interface HeaderPhotoLayout {
   /** A banner spans the page below the title; a side photo is next to the title. */
@@ -31,34 +33,46 @@ function estimateHeight(paragraphs: string[], metrics: typeof STEP_METRICS): num
   return lineCount * metrics.lineHeight + printedParagraphs.length * metrics.gap;
 }
 
-function estimateTextHeight(recipe: Recipe): number {
-  const ingredientTexts = recipe.ingredients.map((line) => line.rawText);
+function estimateTitleHeight({ title }: Recipe): number {
+  return estimateHeight([title], title.length < LONG_TITLE_MIN_LENGTH ? TITLE_METRICS : LONG_TITLE_METRICS);
+}
+
+function estimateBodyHeight({ ingredients, steps, notes, sourceUrl }: Recipe): number {
+  const ingredientTexts = ingredients.map((line) => line.rawText);
   return (
     FIXED_HEIGHT +
-    estimateHeight([recipe.title], TITLE_METRICS) +
-    Math.max(
-      estimateHeight(ingredientTexts, INGREDIENT_METRICS),
-      estimateHeight(recipe.steps, STEP_METRICS),
-    ) +
-    estimateHeight([recipe.notes], NOTE_METRICS) +
-    estimateHeight([recipe.sourceUrl ?? ''], SOURCE_METRICS)
+    Math.max(estimateHeight(ingredientTexts, INGREDIENT_METRICS), estimateHeight(steps, STEP_METRICS)) +
+    estimateHeight([notes], NOTE_METRICS) +
+    estimateHeight([sourceUrl ?? ''], SOURCE_METRICS)
   );
 }
 
-export function getSideLayout({ width, height }: ImageSize): HeaderPhotoLayout {
-  return { position: 'side', aspectRatio: Math.max(SIDE_MIN_ASPECT_RATIO, width / height) };
+/** A picture of a card or a page is cropped as little as possible. */
+export function getSourcePhotoLayout({ width, height }: ImageSize): HeaderPhotoLayout {
+  return { position: 'side', aspectRatio: Math.max(SIDE_ASPECT_RATIOS.min, width / height) };
 }
 
-/** Gives a photo of the dish the height that the text leaves, so that most recipes fit one page. */
+/** Returns the largest layout with which `recipe` fits one page, or the largest of all if none does. */
 export function getDishPhotoLayout(
   size: ImageSize,
   recipe: Recipe,
   pageLayout: PageLayout,
 ): HeaderPhotoLayout {
-  if (size.width <= size.height || size.width < BANNER_MIN_PIXEL_WIDTH) return getSideLayout(size);
   const page = getPrintableSize(pageLayout);
-  const freeHeight = page.height - estimateTextHeight(recipe);
-  if (freeHeight <= 0) return { position: 'banner', aspectRatio: BANNER_MIN_ASPECT_RATIO };
-  const aspectRatio = Math.max(BANNER_MIN_ASPECT_RATIO, page.width / freeHeight);
-  return aspectRatio > BANNER_MAX_ASPECT_RATIO ? getSideLayout(size) : { position: 'banner', aspectRatio };
+  const textWidth = page.width * TEXT_WIDTH_FRACTION;
+  const headerHeight = page.height - estimateBodyHeight(recipe);
+  const bannerRatio = textWidth / Math.max(1, headerHeight - estimateTitleHeight(recipe));
+  const sideRatio = (textWidth * SIDE_PHOTO_WIDTH_FRACTION) / Math.max(1, headerHeight);
+  const canBeBanner = size.width > size.height && size.width >= BANNER_MIN_PIXEL_WIDTH;
+  const minSideRatio = size.width < size.height ? SIDE_ASPECT_RATIOS.min : 1;
+
+  if (canBeBanner && bannerRatio <= BANNER_ASPECT_RATIOS.max) {
+    return { position: 'banner', aspectRatio: Math.max(BANNER_ASPECT_RATIOS.min, bannerRatio) };
+  }
+  if (sideRatio <= SIDE_ASPECT_RATIOS.max) {
+    return { position: 'side', aspectRatio: Math.max(minSideRatio, sideRatio) };
+  }
+  return canBeBanner
+    ? { position: 'banner', aspectRatio: BANNER_ASPECT_RATIOS.min }
+    : { position: 'side', aspectRatio: minSideRatio };
 }

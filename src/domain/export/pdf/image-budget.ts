@@ -10,8 +10,8 @@ const HTML_MAX_BYTE_COUNT = 39_000_000;
 /** An upper bound for the elements around one image or slice. */
 const MARKUP_BYTE_COUNT = 300;
 
-/** A smaller data URI holds no recognizable picture. */
-const MIN_BYTE_COUNT_PER_WEIGHT = 1500;
+/** With less, a dish is a blur and the text of a source photo is illegible. */
+const MIN_BYTE_COUNT_PER_WEIGHT = 4000;
 
 /** About 230 pixels per inch at page width. */
 const MAX_PIXEL_WIDTH = 1600;

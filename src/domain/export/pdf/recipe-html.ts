@@ -2,12 +2,11 @@ import type { Photo } from '@domain/photos/photo';
 import type { Recipe } from '@domain/recipes/recipe';
 import { escapeText } from 'entities/escape';
 import type { Book, BookImages, BookLabels } from './book';
-import { getDishPhotoLayout, getSideLayout } from './header-photo-layout';
+import { LONG_TITLE_MIN_LENGTH } from './book-styles';
+import { getDishPhotoLayout, getSourcePhotoLayout } from './header-photo-layout';
 import { renderRecipeFooter, renderRecipeLists } from './recipe-text-html';
 import { selectPrintedPhotos } from './select-photos';
 import { renderSourcePhoto } from './source-photo-html';
-
-const LONG_TITLE_MIN_LENGTH = 50;
 
 // The first letter is in a block from Hebrew to Arabic Extended.
 const RIGHT_TO_LEFT_TEXT = /^\P{L}*[\u0590-\u08ff]/u;
@@ -30,7 +29,7 @@ function renderHeader(recipe: Recipe, photo: Photo | undefined, book: Book, imag
   const image = photo && images.get(photo.fileUri);
   if (!image) return `<header>${titleHtml}</header>`;
   const { position, aspectRatio } = photo.isSource
-    ? getSideLayout(image)
+    ? getSourcePhotoLayout(image)
     : getDishPhotoLayout(image, recipe, book.pageLayout);
   const imageHtml = `<img alt="" style="aspect-ratio:${aspectRatio.toFixed(2)}" src="${image.dataUri}">`;
   return `<header class="${position}">${titleHtml}${imageHtml}</header>`;
@@ -55,7 +54,7 @@ export function renderRecipe(recipe: Recipe, recipeNumber: number, book: Book, i
   return [
     `<article id="recipe-${recipeNumber}" dir="${getDirection(recipe)}">`,
     startsWithSourcePhoto ? '' : headerHtml + listsHtml,
-    sourceBlocks.length > 0 ? `<section class="source-photos">${sourceBlocks.join('')}</section>` : '',
+    ...sourceBlocks,
     renderRecipeFooter(recipe, book.labels),
     '</article>',
   ].join('');

@@ -6,7 +6,14 @@ import type { BookLabels } from './book';
 
 const AS_WRITTEN = { scaleFactor: 1, unitSystem: 'original' } as const;
 
+/** A longer paragraph may not fit a page; keeping it whole would only leave an empty page before it. */
+const UNBROKEN_MAX_LENGTH = 1800;
+
 type RenderItem = (line: string, itemNumber: number) => string;
+
+function avoidPageBreak(html: string, text: string): string {
+  return text.length > UNBROKEN_MAX_LENGTH ? html : `<div class="unbroken">${html}</div>`;
+}
 
 function renderIngredient(line: string): string {
   const segments = formatIngredientLine(line, AS_WRITTEN).map(({ text, isAmount }) =>
@@ -29,8 +36,7 @@ function renderList(className: string, label: string, lines: string[], renderIte
       headingsHtml += `<h4 dir="auto">${escapeText(line)}</h4>`;
       continue;
     }
-    const itemHtml = renderItem(line, blocks.length + 1);
-    blocks.push(headingsHtml ? `<div class="unbroken">${headingsHtml}${itemHtml}</div>` : itemHtml);
+    blocks.push(avoidPageBreak(headingsHtml + renderItem(line, blocks.length + 1), line));
     headingsHtml = '';
   }
   return `<section class="${className}">${blocks.join('')}${headingsHtml}</section>`;
@@ -39,15 +45,17 @@ function renderList(className: string, label: string, lines: string[], renderIte
 /** Returns the ingredients and the steps, or an empty string when `recipe` has neither. */
 export function renderRecipeLists({ ingredients, steps }: Recipe, labels: BookLabels): string {
   const ingredientTexts = ingredients.map((line) => line.rawText);
-  return (
+  const listsHtml =
     renderList('ingredients', labels.ingredients, ingredientTexts, renderIngredient) +
-    renderList('steps', labels.steps, steps, renderStep)
-  );
+    renderList('steps', labels.steps, steps, renderStep);
+  return listsHtml && `<div class="lists">${listsHtml}</div>`;
 }
 
 export function renderRecipeFooter(recipe: Recipe, labels: BookLabels): string {
   const notes = recipe.notes.trim();
-  const notesHtml = notes && `<aside><h3>${labels.notes}</h3><p dir="auto">${escapeText(notes)}</p></aside>`;
+  const notesHtml =
+    notes &&
+    avoidPageBreak(`<aside><h3>${labels.notes}</h3><p dir="auto">${escapeText(notes)}</p></aside>`, notes);
   const sourceHtml = recipe.sourceUrl
     ? `<footer><bdi>${labels.source} ${escapeText(recipe.sourceUrl)}</bdi></footer>`
     : '';

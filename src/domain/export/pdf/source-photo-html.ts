@@ -3,6 +3,7 @@ import type { BookImage } from './book';
 
 // Heights as multiples of the image's width.
 const UNSLICED_MAX_HEIGHT = 1.6;
+const PAGE_HEIGHT = 1.4;
 const SLICE_MAX_HEIGHT = 1.3;
 // More than a line of text, so that a line which one slice cuts is whole in the other.
 const SLICE_OVERLAP = 0.08;
@@ -34,8 +35,10 @@ export function renderSourcePhoto(image: BookImage, elementId: string, headerHtm
   const blocks = sliceImage(image).map((slice, index) => {
     const contentHtml = index === 0 ? imageHtml : `<use href="#${elementId}"/>`;
     const sliceHtml = `<svg class="source-photo" viewBox="0 ${slice.top} ${width} ${slice.height}">${contentHtml}</svg>`;
-    const blockHtml = `<div>${index === 0 ? headerHtml : ''}${sliceHtml}</div>`;
-    return `<div class="${slice.height > width ? 'full-page' : 'unbroken'}">${blockHtml}</div>`;
+    const leadingHtml = index === 0 ? headerHtml : '';
+    // A full-page block shrinks its image just enough to fit, so that the page break cannot cut it.
+    const canOverflow = slice.height > width * (leadingHtml ? 1 : PAGE_HEIGHT);
+    return `<div class="${canOverflow ? 'full-page' : 'unbroken'}"><div>${leadingHtml}${sliceHtml}</div></div>`;
   });
   return blocks.join('');
 }

@@ -12,6 +12,7 @@ import { bookLabels, pdfStrings } from '@presentation/strings/pdf';
 import { SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCookbooks } from '../cookbooks/use-cookbooks';
 import { BookPicker } from './book-picker';
 import { CoverPreview } from './cover-preview';
 import { PdfExportEmptyState } from './pdf-export-empty-state';
@@ -27,17 +28,15 @@ export function PdfExportBody({ initialCookbookId }: { initialCookbookId: string
   const { options, isRunning, changeOptions } = pdfExport;
   const { cookbookId, includesPhotos } = options;
   const totalRecipeCount = useRecipeCount(EMPTY_FILTER);
-  const cookbooks = useCollectionQuery(['cookbooks'], (repositories) =>
-    repositories.cookbooks.listCookbooks(),
-  );
+  const cookbooks = useCookbooks();
   const outline = useCollectionQuery(['bookOutline', cookbookId], (repositories) =>
     readBookOutline(repositories, cookbookId),
   );
 
-  if (totalRecipeCount === 0) return <PdfExportEmptyState />;
   if (totalRecipeCount === undefined || cookbooks === undefined || outline === undefined) {
     return <PdfExportSkeleton />;
   }
+  if (totalRecipeCount === 0) return <PdfExportEmptyState />;
 
   const recipeCount = outline.recipeIds.length;
   return (

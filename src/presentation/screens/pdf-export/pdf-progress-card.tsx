@@ -3,12 +3,13 @@ import { ProgressCard } from '@presentation/components/feedback/progress-card';
 import { pdfStrings } from '@presentation/strings/pdf';
 import type { ReactNode } from 'react';
 
-/** The part of the bar that each phase fills. The remainder stands for the printer. */
+/** The part of the bar that each phase fills. */
 const PHASE_RANGES: Record<PdfPhase, { start: number; end: number }> = {
   reading: { start: 0, end: 0.05 },
   measuring: { start: 0.05, end: 0.15 },
   photos: { start: 0.15, end: 0.8 },
   rendering: { start: 0.8, end: 0.9 },
+  ready: { start: 0.9, end: 1 },
 };
 
 function getFraction({ phase, completedCount, totalCount }: PdfProgress): number {
@@ -28,7 +29,7 @@ export function PdfProgressCard({ progress, onCancel }: PdfProgressCardProps): R
       title={pdfStrings.progressTitle}
       detail={progress === null ? pdfStrings.starting : pdfStrings.formatProgress(progress)}
       fraction={progress === null ? 0 : getFraction(progress)}
-      onCancel={onCancel}
+      onCancel={progress?.phase === 'ready' ? undefined : onCancel}
     />
   );
 }
