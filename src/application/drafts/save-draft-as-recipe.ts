@@ -11,12 +11,13 @@ import { retryQueuedImages } from './draft-photos';
 import { countImages } from './draft-store';
 import { resumeDraft } from './resume-draft';
 
-/** Returns the fileUri of each photo that the recipe had before. */
+/** Returns the fileUri of each photo that the recipe had before. A clean draft writes nothing. */
 async function writeRecipe(
   context: AppContext,
   draft: RecipeDraft,
   content: ValidContent,
 ): Promise<string[]> {
+  if (!draft.isDirty) return [];
   const { recipes } = context.repositories;
   const previousRecipe = await recipes.getRecipe(draft.recipeId);
   const record = createRecipeRecord(

@@ -18,12 +18,16 @@ export interface RowEdit {
  */
 export function parseRowEdit(previousText: string, text: string): RowEdit {
   const lines = text.split(LINE_BREAK);
-  const addedLineCount = lines.length - previousText.split(LINE_BREAK).length;
+  const previousLines = previousText.split(LINE_BREAK);
+  const addedLineCount = lines.length - previousLines.length;
   if (addedLineCount <= 0) return { kind: 'typing', precedingTexts: [], text };
 
-  const kind = addedLineCount === 1 && text.length <= previousText.length + 1 ? 'return' : 'paste';
-  const texts = lines.map((line) => (kind === 'paste' ? removeListMarker(line) : line.trim()));
-  return { kind, precedingTexts: texts.slice(0, -1).filter((line) => line !== ''), text: texts.at(-1) ?? '' };
+  const isReturn = addedLineCount === 1 && lines.join('') === previousLines.join('');
+  const texts = lines.map((line) => (isReturn ? line.trim() : removeListMarker(line)));
+  const lastText = texts.pop() ?? '';
+  // Return at the start of a row is the way to insert a blank row above it.
+  const precedingTexts = isReturn && lastText !== '' ? texts : texts.filter((line) => line !== '');
+  return { kind: isReturn ? 'return' : 'paste', precedingTexts, text: lastText };
 }
 
 export function applyRowEdit(
