@@ -10,7 +10,7 @@ function formatMultiplier(factor: number): string {
 export const scaleStrings = {
   formatMultiplier,
   formatTarget: ({ kind, target }: RecipeScale): string =>
-    kind === 'servings' ? formatServings(target) : `Amounts ${formatMultiplier(target)}`,
+    kind === 'servings' ? formatServings(target) : `Batch ${formatMultiplier(target)}`,
   formatBase(scale: RecipeScale): string {
     if (!isScaled(scale)) return 'As written';
     return `Saved as ${scale.kind === 'servings' ? formatFraction(scale.base) : formatMultiplier(scale.base)}`;
@@ -65,9 +65,9 @@ export const recipeDetailStrings = {
     action: 'Type it up',
   },
   completePrompt: {
-    title: 'No ingredients or steps yet',
-    message: 'Add them whenever you like, to scale it and find it by ingredient.',
-    action: 'Add ingredients and steps',
+    title: 'Just a title so far',
+    message: 'Add the ingredients, the steps or a photo whenever you like.',
+    action: 'Fill it in',
   },
 
   missingHeader: 'Recipe',

@@ -1,4 +1,5 @@
 import { Button } from '@presentation/components/buttons/button';
+import { EmptyState } from '@presentation/components/feedback/empty-state';
 import { Card } from '@presentation/components/layout/card';
 import { RowContent } from '@presentation/components/lists/row-content';
 import { recipeDetailStrings } from '@presentation/strings/recipe-detail';
@@ -12,17 +13,22 @@ interface EditPromptProps {
 
 /** For a recipe that has neither ingredients nor steps. */
 export function EditPrompt({ hasSourcePhoto, onEdit }: EditPromptProps): ReactNode {
-  const { title, message, action } = hasSourcePhoto
-    ? recipeDetailStrings.transcribePrompt
-    : recipeDetailStrings.completePrompt;
-  return (
+  const { transcribePrompt, completePrompt } = recipeDetailStrings;
+  // The compact form leaves the photo in view below it.
+  return hasSourcePhoto ? (
     <Card>
       <RowContent
-        icon={hasSourcePhoto ? 'document-text-outline' : 'list-outline'}
-        title={title}
-        subtitle={message}
+        icon="document-text-outline"
+        title={transcribePrompt.title}
+        subtitle={transcribePrompt.message}
       />
-      <Button icon="create-outline" label={action} onPress={onEdit} style={styles.button} />
+      <Button icon="create-outline" label={transcribePrompt.action} onPress={onEdit} style={styles.button} />
+    </Card>
+  ) : (
+    <Card>
+      <EmptyState icon="list-outline" title={completePrompt.title} message={completePrompt.message}>
+        <Button icon="create-outline" label={completePrompt.action} onPress={onEdit} />
+      </EmptyState>
     </Card>
   );
 }

@@ -4,13 +4,9 @@ import { StoredImage } from '@presentation/components/media/stored-image';
 import { photoViewerStrings } from '@presentation/strings/recipe-detail';
 import { SPACING } from '@presentation/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRenderItemInfo,
-} from 'react-native-reanimated-carousel';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { HERO_OVERLAP } from './use-recipe-layout';
 
 const MOUNTED_PHOTO_COUNT = 5;
@@ -31,39 +27,35 @@ interface PhotoCarouselProps {
 
 export function PhotoCarousel({ photos, size }: PhotoCarouselProps): ReactNode {
   const navigation = useNavigation();
-  const [currentIndex, setCurrentIndex] = useState(0);
-
-  function renderPhoto({ item: photo, index }: CarouselRenderItemInfo<Photo>): ReactElement {
-    return (
-      // A Touchable would dim at the start of every swipe.
-      <Pressable
-        role="button"
-        aria-label={photoViewerStrings.formatPhotoLabel(index, photos.length)}
-        accessibilityHint={photoViewerStrings.openHint}
-        onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
-      >
-        <StoredImage fileUri={photo.fileUri} style={size} />
-      </Pressable>
-    );
-  }
+  const [index, setIndex] = useState(0);
 
   return (
-    <>
+    // A Touchable would dim at the start of every swipe. Screen readers page through the photos in the viewer.
+    <Pressable
+      role="button"
+      aria-label={photoViewerStrings.formatPhotoLabel(index, photos.length)}
+      accessibilityHint={photoViewerStrings.openHint}
+      onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
+    >
       <Carousel
         data={photos}
         keyExtractor={(photo) => photo.id}
-        renderItem={renderPhoto}
+        renderItem={({ item: photo }) => (
+          <View>
+            <StoredImage fileUri={photo.fileUri} style={size} />
+          </View>
+        )}
         loop={false}
         overscrollEnabled={false}
         scrollEnabled={photos.length > 1}
         renderWindowSize={MOUNTED_PHOTO_COUNT}
         itemSize={size.width}
         onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={setCurrentIndex}
+        onSnapToItem={setIndex}
         style={size}
       />
-      <PhotoCounter index={currentIndex} count={photos.length} style={styles.counter} />
-    </>
+      <PhotoCounter index={index} count={photos.length} style={styles.counter} />
+    </Pressable>
   );
 }
 

@@ -9,7 +9,7 @@ const BAR_HEIGHT = SIZES.touchTarget + 2 * SPACING.sm;
 const PHOTO_ASPECT_RATIO = 1.22;
 const PHOTO_MAX_WINDOW_FRACTION = 0.38;
 const PATTERN_HEIGHT_BELOW_BAR = 44;
-const TWO_COLUMN_MIN_WIDTH = 700;
+const TWO_COLUMN_MIN_WIDTH = 800;
 
 interface RecipeLayout {
   /** Includes the status bar. */
