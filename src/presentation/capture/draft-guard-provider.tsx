@@ -3,7 +3,9 @@ import type { RecipeDraft } from '@domain/drafts/recipe-draft';
 import { Button } from '@presentation/components/buttons/button';
 import { useAppContext } from '@presentation/hooks/use-app-context';
 import { unfinishedDraftStrings } from '@presentation/strings/capture';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { countDraftScreens, type RootNavigation } from './draft-screens';
 import { DraftSummary } from './draft-summary';
 import { RecipeChoiceSheet } from './recipe-choice-sheet';
 import { DraftGuardContext, type DraftGuard } from './use-draft-guard';
@@ -17,6 +19,7 @@ interface BlockedRequest {
 
 export function DraftGuardProvider({ children }: { children: ReactNode }): ReactNode {
   const context = useAppContext();
+  const navigation = useNavigation<RootNavigation>();
   const openDraft = useResumeDraft();
   const [request, setRequest] = useState<BlockedRequest | null>(null);
   const closeSheet = (): void => setRequest(null);
@@ -30,7 +33,8 @@ export function DraftGuardProvider({ children }: { children: ReactNode }): React
   };
 
   async function resumeAndClose(): Promise<void> {
-    await openDraft();
+    // A share can arrive while the draft is already on screen.
+    if (countDraftScreens(navigation) === 0) await openDraft();
     closeSheet();
   }
 

@@ -7,7 +7,8 @@ import { incomingShareStrings } from '@presentation/strings/capture';
 import { describeFailure } from '@presentation/strings/failures';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useSyncExternalStore, type ReactNode } from 'react';
-import { closeDraftScreens, countDraftScreens, openShare, type RootNavigation } from './share-navigation';
+import { closeDraftScreens, countDraftScreens, type RootNavigation } from './draft-screens';
+import { openShare } from './open-share';
 import { useDraftGuard } from './use-draft-guard';
 
 /**

@@ -1,5 +1,3 @@
-import type { IncomingShare } from '@domain/device/sharing';
-import { findPageUrl } from '@domain/import/find-page-url';
 import type { RootStackParamList } from '@presentation/navigation/routes';
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 
@@ -22,18 +20,4 @@ export function countDraftScreens(navigation: RootNavigation): number {
 export function closeDraftScreens(navigation: RootNavigation): void {
   const screenCount = countDraftScreens(navigation);
   if (screenCount > 0) navigation.dispatch(StackActions.pop(screenCount));
-}
-
-export function openShare(navigation: RootNavigation, share: IncomingShare): void {
-  // `navigate` would reuse an open screen of the same name, which may hold the user's input.
-  function pushScreen<Name extends keyof RootStackParamList>(
-    name: Name,
-    params: RootStackParamList[Name],
-  ): void {
-    navigation.dispatch(StackActions.push(name, params));
-  }
-
-  if (share.kind === 'images') return pushScreen('PhotoImport', { imageUris: share.uris });
-  const url = findPageUrl(share.text);
-  return url === null ? pushScreen('PasteImport', { text: share.text }) : pushScreen('WebImport', { url });
 }
