@@ -50,7 +50,7 @@ export function createRecipeDocument<Source>(
     try {
       return mapSource(source);
     } catch {
-      // Markup that is nested too deeply overflows the stack. That must not stop the other recipes.
+      // An error in one recipe must not stop the others.
       return { title: '', failure: { kind: 'recipeCorrupt' } };
     }
   }

@@ -35,10 +35,15 @@ interface RecipeFields {
   photoSources: PhotoSource[];
 }
 
+/** SQLite's text functions stop at a NUL. */
+function removeNulCharacters(text: string): string {
+  return text.replaceAll('\0', '');
+}
+
 /** Splits `categories` at each TAG_SEPARATOR and shortens the names that are too long. */
 function convertCategoriesToTagNames(categories: string[]): string[] {
   const names = categories
-    .flatMap((category) => category.split(TAG_SEPARATOR))
+    .flatMap((category) => removeNulCharacters(category).split(TAG_SEPARATOR))
     .map((name) => truncateText(collapseWhitespace(name).normalize('NFC'), TAG_NAME_MAX_LENGTH))
     .map(validateTagName)
     .flatMap((result) => (result.status === 'ok' ? result.value : []));
@@ -67,11 +72,11 @@ function formatNotes(fields: RecipeFields, sourceText: string): string {
 export function createCollectionItem(format: CollectionFormat, fields: RecipeFields): CollectionItem {
   const { sourceUrl, sourceText } = splitSources(fields.sources);
   const content = limitTitleLength({
-    title: collapseWhitespace(fields.title) || UNTITLED_RECIPE,
+    title: collapseWhitespace(removeNulCharacters(fields.title)) || UNTITLED_RECIPE,
     servings: fields.yield.servings,
-    ingredients: fields.ingredients,
-    steps: fields.steps,
-    notes: formatNotes(fields, sourceText),
+    ingredients: fields.ingredients.map(removeNulCharacters),
+    steps: fields.steps.map(removeNulCharacters),
+    notes: removeNulCharacters(formatNotes(fields, sourceText)),
     sourceUrl,
   });
   const id =

@@ -28,10 +28,18 @@ export function hasRecipeFileExtension(path: string): boolean {
 function decodeText(bytes: Uint8Array): string | null {
   try {
     const text = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
-    return text.includes('\0') ? null : text;
+    // UTF-16 without a byte order mark can be valid UTF-8, with a NUL beside each letter.
+    return text.slice(0, 4).includes('\0') ? null : text;
   } catch {
     return null;
   }
+}
+
+/** Text that was copied from a chat can still be inside a Markdown code block. */
+function removeCodeFence(text: string): string {
+  const openingFence = /^```\w*\r?\n/.exec(text)?.[0];
+  const isFenced = openingFence !== undefined && text.trimEnd().endsWith('\n```');
+  return isFenced ? text.slice(openingFence.length, text.lastIndexOf('```')) : text;
 }
 
 function parseJsonDocument(text: string, extension: string): Result<CollectionDocument> {
@@ -55,12 +63,13 @@ function parseJsonDocument(text: string, extension: string): Result<CollectionDo
 /** The content of uncompressed `bytes` decides the format. `path` decides which failure fits best. */
 export function parseCollectionFile(bytes: Uint8Array, path: string): Result<CollectionDocument> {
   const extension = getFileExtension(path);
-  const text = decodeText(bytes);
-  if (text === null) {
+  const decodedText = decodeText(bytes);
+  if (decodedText === null) {
     const isTextFile = extension === 'txt' || hasRecipeFileExtension(path);
     return isTextFile ? failWith({ kind: 'textEncodingInvalid' }) : UNKNOWN_FORMAT;
   }
 
+  const text = removeCodeFence(decodedText);
   const trimmedText = text.trim();
   if (trimmedText === '') return failWith({ kind: 'collectionEmpty' });
   if (JSON_START.test(trimmedText)) return parseJsonDocument(trimmedText, extension);

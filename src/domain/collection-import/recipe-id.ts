@@ -9,8 +9,9 @@ export function deriveIdFromSource(format: CollectionFormat, sourceId: string): 
   return createNameBasedUuid(JSON.stringify([format, sourceId]), NAMESPACE);
 }
 
+/** Ignores what saving a file again can change: Unicode normalization, space and apostrophe styles. */
 export function deriveIdFromContent(recipe: ImportedRecipe): string {
   const { title, servings, ingredients, steps, notes, sourceUrl } = recipe;
   const content = JSON.stringify([title, servings, ingredients, steps, notes, sourceUrl]);
-  return createNameBasedUuid(content, NAMESPACE);
+  return createNameBasedUuid(content.normalize('NFKC').replaceAll('’', "'"), NAMESPACE);
 }

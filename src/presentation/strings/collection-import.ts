@@ -171,6 +171,7 @@ export const collectionImportStrings = {
       ' · ',
     ) || 'No ingredients or steps',
   formatMissingPhotos: (count: number): string => `${formatCount(count, 'photo')} couldn’t be read`,
+  formatFieldFailure: (fieldPath: string, message: string): string => `${message} (Look at “${fieldPath}”.)`,
   formatRowFailure: (rowNumber: number, message: string): string =>
     `Row ${formatInteger(rowNumber)}: ${message}`,
 };
@@ -192,7 +193,8 @@ export const collectionImportFailureMessages: FailureMessages<CollectionImportFa
   exportNested: 'This is a Keepspoon export. Unzip it and import it on its own.',
   textEncodingInvalid:
     'This file isn’t saved as UTF-8, so accents and fractions would be garbled. Save it again as UTF-8 (“CSV UTF-8” in Excel).',
-  jsonSyntaxInvalid: 'This file’s JSON is cut off or has a typing error. Export it again.',
+  jsonSyntaxInvalid:
+    'This file’s JSON is cut off or has an error, such as a stray comma or a comment. Export it again.',
   csvHeaderMissing:
     'This spreadsheet needs a row of column headings, with Title and at least one of Ingredients, Steps, Notes, Servings, Tags or Source.',
   csvQuoteInvalid:

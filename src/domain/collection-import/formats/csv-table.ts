@@ -6,6 +6,8 @@ import { identifyColumns, type ColumnKind } from './csv-columns';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 20_000;
+const TOTAL_ROW = /^((grand |sub)?totals?|summe|sum)[\d.,: ]*$/i;
+const NUMERIC_KINDS = new Set<ColumnKind | undefined>(['id', 'servings', 'createdAt', 'nutrition']);
 
 export interface CsvRow {
   /** From 1, as a spreadsheet shows it. */
@@ -47,12 +49,15 @@ function findHeader(text: string): CsvHeader | undefined {
     .sort((first, second) => countKnownKinds(second) - countKnownKinds(first))[0];
 }
 
-function isDataRow({ cells }: CsvRow, header: CsvHeader): boolean {
-  const repeatsHeader = header.cells.every((cell, index) => cell === cells[index]);
-  return !repeatsHeader && cells.some((cell) => cell.trim() !== '');
+/** False for an empty row, a repeated header, and a row of nothing but numbers, units or totals. */
+function isRecipeRow({ cells }: CsvRow, header: CsvHeader): boolean {
+  if (header.cells.every((cell, index) => cell === cells[index])) return false;
+  const texts = cells.map((cell) => cell.trim());
+  if (TOTAL_ROW.test(texts.join(''))) return false;
+  return texts.some((text, index) => text !== '' && !NUMERIC_KINDS.has(header.columnKinds[index]));
 }
 
-/** Returns the header and the non-empty rows below it. */
+/** Returns the header and the recipe rows below it. */
 export function parseCsvTable(
   csvText: string,
 ): Result<{ header: CsvHeader; rows: CsvRow[] }, CollectionImportFailure> {
@@ -66,5 +71,5 @@ export function parseCsvTable(
   if (quoteError) return failWith({ kind: 'csvQuoteInvalid', rowNumber: (quoteError.row ?? 0) + 1 });
 
   const rows = data.map((cells, index) => ({ rowNumber: index + 1, cells })).slice(header.rowNumber);
-  return succeedWith({ header, rows: rows.filter((row) => isDataRow(row, header)) });
+  return succeedWith({ header, rows: rows.filter((row) => isRecipeRow(row, header)) });
 }

@@ -9,8 +9,9 @@ import { z } from 'zod';
 import type { CollectionImportFailure } from '../collection-import-failure';
 import { createRecipeDocument, type CollectionItem, type RecipeDocument } from '../collection-item';
 import { createCollectionItem } from '../create-collection-item';
-import { parseIsoDate, splitListText, splitStepText } from '../field-text';
+import { splitListText, splitStepText } from '../field-text';
 import type { ColumnKind } from './csv-columns';
+import { createDateParser } from './csv-dates';
 import { parseCsvTable, type CsvHeader, type CsvRow } from './csv-table';
 
 const uuidSchema = z.guid();
@@ -32,12 +33,17 @@ function splitExportedCell(cell: string): string[] {
 
 function parseServingsCell(cell: string, isExported: boolean): ReturnType<typeof parseServings> {
   const servings = Number(cell.replace(',', '.'));
-  // parseServings does not guess whether "1.125" has a thousands separator. In an export it has none.
-  const isExact = isExported && servings >= SERVINGS_MIN && servings <= SERVINGS_MAX;
+  // In a spreadsheet, "1.125" may have a thousands separator. In an export it has none.
+  const isAmbiguous = !isExported && /[.,]\d{3}\b/.test(cell);
+  const isExact = !isAmbiguous && servings >= SERVINGS_MIN && servings <= SERVINGS_MAX;
   return isExact ? { servings, note: null } : parseServings(cell);
 }
 
-function mapCsvRow({ cells: headers, columnKinds }: CsvHeader, row: CsvRow): CollectionItem {
+function mapCsvRow(
+  { cells: headers, columnKinds }: CsvHeader,
+  row: CsvRow,
+  parseDate: ReturnType<typeof createDateParser>,
+): CollectionItem {
   const cells = row.cells
     .map((cell, index) => ({
       kind: columnKinds[index],
@@ -57,7 +63,7 @@ function mapCsvRow({ cells: headers, columnKinds }: CsvHeader, row: CsvRow): Col
   // A row of the app's own export keeps its id and its exact lines. Any other id, such as "1", is
   // unique only within its spreadsheet.
   const isExported = uuidSchema.safeParse(readCell('id')).success;
-  const createdAt = parseIsoDate(readCell('createdAt'));
+  const createdAt = parseDate(readCell('createdAt'));
   return createCollectionItem('csv', {
     id: isExported ? readCell('id').toLowerCase() : undefined,
     sourceId: '',
@@ -80,5 +86,7 @@ export function parseRecipesCsv(text: string): Result<RecipeDocument, Collection
   const table = parseCsvTable(text);
   if (table.status === 'failed') return table;
   const { header, rows } = table.value;
-  return succeedWith(createRecipeDocument('csv', rows, (row) => mapCsvRow(header, row)));
+  const dateIndex = header.columnKinds.indexOf('createdAt');
+  const parseDate = createDateParser(rows.map(({ cells }) => cells[dateIndex]?.trim() ?? ''));
+  return succeedWith(createRecipeDocument('csv', rows, (row) => mapCsvRow(header, row, parseDate)));
 }

@@ -1,0 +1,32 @@
+import dayjs from 'dayjs';
+import customParseFormat from 'dayjs/plugin/customParseFormat';
+import { parseIsoDate } from '../field-text';
+
+dayjs.extend(customParseFormat);
+
+/** Each notation lists the patterns of one order of day, month and year. */
+const DATE_NOTATIONS = [
+  ['D/M/YYYY'],
+  ['M/D/YYYY'],
+  ['D.M.YYYY'],
+  ['YYYY/M/D'],
+  ['D MMM YYYY', 'D MMMM YYYY', 'D-MMM-YYYY', 'MMM D, YYYY', 'MMMM D, YYYY'],
+];
+const SAMPLE_CELL_COUNT = 100;
+
+function parseDate(text: string, patterns: string[]): string | undefined {
+  const date = dayjs(text.replace(/\b0(?=\d)/g, ''), patterns, true);
+  return date.isValid() ? date.toISOString() : undefined;
+}
+
+/**
+ * Returns a parser for the dates of the column that holds `cells`. It reads "01/02/2024" only when
+ * another cell, such as "15/03/2024", shows which number is the month.
+ */
+export function createDateParser(cells: string[]): (text: string) => string | undefined {
+  const samples = cells.filter(Boolean).slice(0, SAMPLE_CELL_COUNT);
+  const [notation, ...otherNotations] = DATE_NOTATIONS.filter((patterns) =>
+    samples.every((text) => parseDate(text, patterns)),
+  );
+  return notation && otherNotations.length === 0 ? (text) => parseDate(text, notation) : parseIsoDate;
+}
