@@ -40,6 +40,14 @@ async function decryptBackup(
   return result;
 }
 
+function parseCollectionText(text: string): Result<Collection> {
+  try {
+    return parseCollectionJson(JSON.parse(text));
+  } catch {
+    return failWith({ kind: 'backupIncomplete' });
+  }
+}
+
 async function extractCollection(
   context: AppContext,
   zipUri: string,
@@ -57,9 +65,7 @@ async function extractCollection(
   await fileSystem.deleteFile(zipUri);
 
   await reportProgress(createPhaseOptions(options, 'validating'), { completedCount: 0, totalCount: 1 });
-  const parsed = parseCollectionJson(
-    JSON.parse(await fileSystem.readText(contentUri + COLLECTION_ENTRY_PATH)),
-  );
+  const parsed = parseCollectionText(await fileSystem.readText(contentUri + COLLECTION_ENTRY_PATH));
   if (parsed.status === 'failed') return parsed;
   const isComplete = findMissingPath(parsed.value, entries) === undefined;
   return isComplete ? parsed : failWith({ kind: 'backupIncomplete' });

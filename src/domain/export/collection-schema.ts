@@ -14,7 +14,9 @@ function createNameSchema(maxLength: number): z.ZodString {
 }
 
 const idSchema = z.string().min(1);
-const timestampSchema = z.string().refine((text) => !Number.isNaN(Date.parse(text)));
+
+/** The library sorts timestamps as text. z.iso.datetime would refuse the six-digit years of toISOString. */
+const timestampSchema = z.string().regex(/^[+-]?\d{4,6}-\d\d-\d\d/);
 
 /** The file name has no separator, dot or escape, so the path cannot leave the photo directory. */
 const fileUriSchema = z.string().regex(new RegExp(`^${PHOTO_DIRECTORY}[\\w-]{1,100}\\.jpg$`));

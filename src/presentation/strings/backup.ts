@@ -3,15 +3,10 @@ import type { CountProgress } from '@application/long-operation';
 import type { BackupFailure } from '@domain/backup/backup-failure';
 import type { CollectionCounts } from '@domain/backup/collection';
 import { PASSPHRASE_MIN_LENGTH } from '@domain/backup/passphrase';
-import dayjs from 'dayjs';
 import { formatCount, formatInteger } from './common';
 import type { FailureMessages } from './failure-messages';
 
 const CONFIRMATION_WORD = 'DELETE';
-
-export function formatBackupDate(timestamp: string): string {
-  return dayjs(timestamp).format('MMM D, YYYY');
-}
 
 /** Uses decimal units, as the file managers of iOS and Android do. */
 export function formatByteCount(byteCount: number): string {
@@ -48,8 +43,6 @@ const PROGRESS_FORMATTERS: Record<BackupPhase, (progress: CountProgress) => stri
 export const backupStrings = {
   create: 'Create encrypted backup',
   nothingToBackUp: 'Nothing to back up yet',
-  formatLastBackup: (timestamp: string | null): string =>
-    timestamp === null ? 'No backup saved yet' : `Last saved ${formatBackupDate(timestamp)}`,
   passphraseTitle: 'Choose a passphrase',
   passphraseWarning: 'Keepspoon doesn’t store it. If you lose the passphrase, the backup can’t be recovered.',
   passphrase: 'Passphrase',

@@ -1,5 +1,5 @@
 import type { CollectionCounts } from '@domain/backup/collection';
-import { formatBackupDate } from './backup';
+import dayjs from 'dayjs';
 import { formatCount, formatInteger } from './common';
 
 const STOP_STRINGS = {
@@ -22,7 +22,7 @@ export const restoreStrings = {
   open: 'Open backup',
   opening: { title: 'Opening the backup', ...STOP_STRINGS },
   contentsSection: 'In this backup',
-  formatCreatedAt: (timestamp: string): string => `Made on ${formatBackupDate(timestamp)}`,
+  formatCreatedAt: (timestamp: string): string => `Made on ${dayjs(timestamp).format('MMMM D, YYYY')}`,
   modeSection: 'How to restore',
   modes: {
     merge: {

@@ -14,6 +14,7 @@ import { commonStrings } from '@presentation/strings/common';
 import { exportStrings } from '@presentation/strings/export';
 import { describeFailure } from '@presentation/strings/failures';
 import { restoreStrings } from '@presentation/strings/restore';
+import { formatLastBackup } from '@presentation/strings/settings';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { BackupProgressCard } from './backup-progress-card';
@@ -58,7 +59,7 @@ export function BackupSection({ isEmpty }: { isEmpty: boolean }): ReactNode {
           <ListRow
             icon="shield-checkmark-outline"
             title={backupStrings.create}
-            subtitle={isEmpty ? backupStrings.nothingToBackUp : backupStrings.formatLastBackup(lastBackupAt)}
+            subtitle={isEmpty ? backupStrings.nothingToBackUp : formatLastBackup(lastBackupAt)}
             isDisabled={isEmpty}
             onPress={() => setState({ status: 'askingPassphrase' })}
           />
