@@ -40,11 +40,11 @@ test.describe('with a cookbook of three recipes', () => {
     await openCookbooks(app, 'Load 12 sample recipes');
     await buildCookbook(app, page, 'Weeknights', WEEKNIGHT_TITLES);
     await expect.poll(() => listRecipeTitles(page)).toEqual(WEEKNIGHT_TITLES);
+    await expect(page.getByText('Added 3 recipes')).toBeHidden();
   });
 
   test('acceptance 7: a dragged order is kept after a reload', async ({ app, page }) => {
     const expectedTitles = ['Greek Salad', 'Shakshuka', 'Miso Ramen'];
-    await expect(page.getByText('Added 3 recipes')).toBeHidden();
     await app.checkState('cookbook-detail');
 
     await dragRow(page, 2, 0);

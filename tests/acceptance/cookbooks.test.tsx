@@ -185,6 +185,7 @@ describe('a refund', () => {
     expect(await context.repositories.cookbooks.listCookbooks()).toHaveLength(1);
     device.store.addPurchase();
     await pressButton('Restore purchases');
+    await pressButton('Done');
 
     expect(listRowTitles()).toEqual(TITLES);
   });
@@ -201,6 +202,7 @@ describe('a refund', () => {
     expect(screen.queryByText(text)).toBeNull();
     device.store.addPurchase();
     await pressButton('Restore purchases');
+    await pressButton('Done');
 
     expect(screen.getByText(text)).toBeVisible();
   });

@@ -1,9 +1,12 @@
 import type { CookbookSummary } from '@domain/cookbooks/cookbook';
 import { Button } from '@presentation/components/buttons/button';
-import { Banner } from '@presentation/components/feedback/banner';
+import { Touchable } from '@presentation/components/buttons/touchable';
+import { GalleryDeniedBanner } from '@presentation/components/feedback/gallery-denied-banner';
 import { Section } from '@presentation/components/layout/section';
 import { OptionRow } from '@presentation/components/lists/option-row';
 import { RowGroup } from '@presentation/components/lists/row-group';
+import { PhotoSelectionMark } from '@presentation/components/media/photo-selection-mark';
+import { Thumbnail } from '@presentation/components/media/thumbnail';
 import { Sheet } from '@presentation/components/sheets/sheet';
 import { AppText } from '@presentation/components/text/app-text';
 import { useCollectionQuery } from '@presentation/hooks/use-collection-query';
@@ -11,14 +14,14 @@ import { CookbookRowCover } from '@presentation/screens/cookbooks/cookbook-cover
 import { commonStrings } from '@presentation/strings/common';
 import { coverStrings } from '@presentation/strings/cookbooks';
 import { photoStrings } from '@presentation/strings/photos';
-import { SPACING } from '@presentation/theme/tokens';
+import { RADII, SPACING } from '@presentation/theme/tokens';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
-import { COVER_OPTION_PADDING, CoverPhotoOption } from './cover-photo-option';
+import { StyleSheet, View } from 'react-native';
 import { useCoverChoice } from './use-cover-choice';
 
 const COLUMN_COUNT = 3;
+const CELL_PADDING = SPACING.xs;
 
 interface CoverSheetProps {
   cookbook: CookbookSummary;
@@ -49,12 +52,7 @@ export function CoverSheet({ cookbook, onClose }: CoverSheetProps): ReactNode {
         label={photoStrings.choosePhotos}
         onPress={pickGalleryCover}
       />
-      {isGalleryDenied && (
-        <Banner
-          message={photoStrings.galleryDenied}
-          action={{ label: photoStrings.openSettings, onPress: () => void Linking.openSettings() }}
-        />
-      )}
+      {isGalleryDenied && <GalleryDeniedBanner />}
       <Section label={coverStrings.recipePhotos}>
         {candidates?.length === 0 && (
           <AppText variant="callout" color="textSecondary">
@@ -76,12 +74,16 @@ export function CoverSheet({ cookbook, onClose }: CoverSheetProps): ReactNode {
         data={candidates}
         keyExtractor={(candidate) => candidate.fileUri}
         renderItem={({ item: { fileUri, recipeTitle }, index }) => (
-          <CoverPhotoOption
-            fileUri={fileUri}
-            label={coverStrings.formatPhotoLabel(recipeTitle, index)}
-            isSelected={fileUri === cookbook.coverPhotoUri}
+          <Touchable
+            role="radio"
+            aria-checked={fileUri === cookbook.coverPhotoUri}
+            aria-label={coverStrings.formatPhotoLabel(recipeTitle, index)}
             onPress={() => selectCover(fileUri)}
-          />
+            style={styles.cell}
+          >
+            <Thumbnail fileUri={fileUri} style={styles.photo} />
+            {fileUri === cookbook.coverPhotoUri && <PhotoSelectionMark isSelected />}
+          </Touchable>
         )}
         numColumns={COLUMN_COUNT}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -93,6 +95,8 @@ export function CoverSheet({ cookbook, onClose }: CoverSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter - COVER_OPTION_PADDING, paddingBottom: SPACING.sm },
-  header: { gap: SPACING.lg, padding: COVER_OPTION_PADDING },
+  content: { paddingHorizontal: SPACING.gutter - CELL_PADDING, paddingBottom: SPACING.sm },
+  header: { gap: SPACING.lg, padding: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+  photo: { width: '100%', aspectRatio: 1, borderRadius: RADII.control },
 });

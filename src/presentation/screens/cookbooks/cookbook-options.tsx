@@ -14,7 +14,10 @@ interface CookbookOptionsProps {
   onCreate: () => void;
 }
 
-/** The content of a sheet that chooses among the cookbooks or starts a new one. */
+/**
+ * The content of a sheet that chooses among the cookbooks or starts a new one. It shows `options` in
+ * reverse, newest first, so that a new cookbook appears below the button and not below the fold.
+ */
 export function CookbookOptions({ role, options, onPress, onCreate }: CookbookOptionsProps): ReactNode {
   return (
     <>
@@ -26,7 +29,7 @@ export function CookbookOptions({ role, options, onPress, onCreate }: CookbookOp
       <Button variant="dashed" icon="add" label={cookbookStrings.newCookbook} onPress={onCreate} />
       {options.length > 0 && (
         <RowGroup>
-          {options.map(({ cookbook, isSelected, note }) => (
+          {[...options].reverse().map(({ cookbook, isSelected, note }) => (
             <OptionRow
               key={cookbook.id}
               role={role}
