@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     alignSelf: 'flex-start',
     justifyContent: 'center',
+    paddingVertical: 10,
     marginTop: -SPACING.xs,
     marginBottom: -SPACING.md,
   },
