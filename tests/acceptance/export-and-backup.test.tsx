@@ -229,7 +229,7 @@ describe('restoring a backup', () => {
     device.dialogs.documentAnswer = backupFile;
 
     await pressButton('Restore a backup or import a collection');
-    await pressButton(/^Restore (a )?backup,/);
+    await pressButton('Restore backup');
     await pressButton('Choose backup file');
     await openBackup();
     await pressButton('Restore everything');
