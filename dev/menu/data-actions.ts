@@ -29,6 +29,11 @@ export const DATA_ACTIONS: DevAction[] = [
     restartsApp: true,
   },
   {
+    label: 'Load 1,000 generated recipes',
+    run: async (device) => loadGeneratedRecipes(await openDevContext(device), 1000),
+    restartsApp: true,
+  },
+  {
     label: 'Load 10,000 generated recipes',
     run: async (device) => loadGeneratedRecipes(await openDevContext(device), 10_000),
     restartsApp: true,
