@@ -52,6 +52,7 @@ export function DraftGuardProvider({ children }: { children: ReactNode }): React
           title={unfinishedDraftStrings.guardTitle}
           message={request.message ?? unfinishedDraftStrings.guardMessage}
           summary={<DraftSummary draft={request.draft} />}
+          cancelLabel={unfinishedDraftStrings.notNow}
           onClose={closeSheet}
         >
           <Button label={unfinishedDraftStrings.resumeDraft} onPress={resumeAndClose} />

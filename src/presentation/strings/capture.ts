@@ -26,6 +26,7 @@ export const unfinishedDraftStrings = {
   guardTitle: 'Finish your draft first?',
   guardMessage: 'You can work on one recipe at a time, and this one isn’t saved yet.',
   discardAndContinue: 'Discard it and continue',
+  notNow: 'Not now',
 };
 
 export const incomingShareStrings = {

@@ -50,7 +50,7 @@ export const webImportStrings = {
     'Tap Share, then Copy.',
     'Come back here and tap Paste.',
   ],
-  shareTip: 'Quicker still: tap Share and choose Keepspoon.',
+  shareTip: 'Or tap Share and choose Keepspoon.',
   stages: { page: 'Reading the page', image: 'Getting the picture' },
   formatStageDetail: (stageNumber: number, stageCount: number, hostName: string): string =>
     `Step ${stageNumber} of ${stageCount} · ${hostName}`,

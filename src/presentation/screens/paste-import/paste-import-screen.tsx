@@ -27,7 +27,6 @@ export function PasteImportScreen({ navigation, route }: RootScreenProps<'PasteI
   const pasteImport = usePasteImport({ navigation, route });
   const { text, failure } = pasteImport;
   const pageUrl = findPageUrl(text);
-  // Above the keyboard, the text box takes the room of the introduction and the clipboard button.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const footer = (
@@ -58,7 +57,7 @@ export function PasteImportScreen({ navigation, route }: RootScreenProps<'PasteI
     <Screen>
       <BarHeader title={pasteImportStrings.title} leadingAction="close" />
       <ScreenBody footer={footer}>
-        {!isKeyboardVisible && (
+        {text === '' && failure === null && (
           <ImportIntroduction
             icon="clipboard-outline"
             message={formatIntroduction(route.params?.sourceUrl)}

@@ -35,6 +35,14 @@ const FAILURE_ICONS: Partial<Record<Failure['kind'], IconName>> = {
 /** The failures that occur before a request, where the user still needs a URL. */
 const MISSING_URL_KINDS: readonly Failure['kind'][] = ['invalidUrl', 'clipboardEmpty', 'clipboardHasNoUrl'];
 
+/** The failures that a retry rarely resolves, where pasting the text is the main action. */
+const PERMANENT_KINDS: readonly Failure['kind'][] = [
+  'noRecipeData',
+  'notWebPage',
+  'requestRefused',
+  'responseTooLarge',
+];
+
 export function WebImportScreen(screenProps: RootScreenProps<'WebImport'>): ReactNode {
   const webImport = useWebImport(screenProps);
   const { urlText, stage, failure, duplicate } = webImport;
@@ -42,17 +50,18 @@ export function WebImportScreen(screenProps: RootScreenProps<'WebImport'>): Reac
   const hasRequestFailed = failure !== null && !MISSING_URL_KINDS.includes(failure.kind);
   const stageNumber = WEB_IMPORT_STAGES.indexOf(stage ?? 'page') + 1;
 
+  const importAction = {
+    label: hasRequestFailed ? commonStrings.tryAgain : webImportStrings.importRecipe,
+    onPress: webImport.startImport,
+  };
+  const pasteAction = { label: webImportStrings.pasteTextInstead, onPress: webImport.openPasteImport };
+  const isFailurePermanent = failure !== null && PERMANENT_KINDS.includes(failure.kind);
+
   return (
     <Screen>
       <BarHeader title={webImportStrings.title} leadingAction="close" />
       <ScreenBody
-        footer={
-          <Button
-            label={hasRequestFailed ? commonStrings.tryAgain : webImportStrings.importRecipe}
-            isDisabled={isDownloading}
-            onPress={webImport.startImport}
-          />
-        }
+        footer={<Button {...(isFailurePermanent ? pasteAction : importAction)} isDisabled={isDownloading} />}
       >
         <ImportIntroduction icon="globe-outline" message={webImportStrings.introduction} />
         <View style={styles.form}>
@@ -96,7 +105,7 @@ export function WebImportScreen(screenProps: RootScreenProps<'WebImport'>): Reac
             <Banner
               icon={FAILURE_ICONS[failure.kind]}
               message={describeFailure(failure)}
-              action={{ label: webImportStrings.pasteTextInstead, onPress: webImport.openPasteImport }}
+              action={isFailurePermanent ? importAction : pasteAction}
             />
           )}
         </View>
