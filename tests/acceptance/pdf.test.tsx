@@ -108,7 +108,7 @@ describe('print and PDF', () => {
     await openPdfExport(device);
 
     await pressButton('Print');
-    await advanceTime(61_000);
+    await advanceTime(90_000);
 
     expect(screen.getByText(/took too long to make. Try it without photos/)).toBeVisible();
   });

@@ -15,7 +15,7 @@ import { readBookOutline } from './read-book-outline';
 
 const RECIPES_PER_READ = 200;
 const PRINTER_BASE_TIMEOUT_MS = 60_000;
-const PRINTER_TIMEOUT_PER_RECIPE_MS = 250;
+const PRINTER_TIMEOUT_PER_RECIPE_MS = 500;
 
 export interface PdfRequest {
   /** Null exports all recipes. */

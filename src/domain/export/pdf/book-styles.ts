@@ -51,7 +51,7 @@ html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-tex
 body { font: 10.5pt/1.5 ${SERIF_FONTS}; color: ${colors.text}; overflow-wrap: anywhere; }
 img, svg { display: block; }
 img { object-fit: cover; }
-h1, h2 { font-weight: 400; line-height: 1.18; }
+h1, h2 { font-weight: 400; line-height: 1.18; text-wrap: balance; }
 h3, .running-head, .servings, .cover p { font: 600 8pt/1.5 ${SANS_FONTS}; text-transform: uppercase; letter-spacing: 0.16em; }
 nav, article { break-before: page; width: ${TEXT_WIDTH_FRACTION * 100}%; margin: 0 auto; }
 .unbroken, .full-page, header, nav a, footer { break-inside: avoid; }
@@ -64,7 +64,7 @@ nav, article { break-before: page; width: ${TEXT_WIDTH_FRACTION * 100}%; margin:
 .arch { position: relative; flex: 0 0 66%; width: 78%; border: 0.75pt solid ${colors.coverAccent}; }
 .arch, .arch img { border-radius: 999pt 999pt 0 0; }
 .arch img { position: absolute; inset: 7pt; width: calc(100% - 14pt); height: calc(100% - 14pt); }
-.arch .logo { position: absolute; top: 34%; left: 26%; width: 48%; fill: ${colors.coverAccent}; }
+.arch .logo { position: absolute; top: 4%; left: 18%; width: 64%; height: 96%; fill: ${colors.coverAccent}; }
 .cover hgroup { margin: auto 0; }
 .cover p { margin-top: 14pt; font-size: 10pt; color: ${colors.coverAccent}; }
 
@@ -80,7 +80,8 @@ nav b, .running-head b { order: 1; flex: none; font-weight: 400; color: ${colors
 .running-head b { font: 15pt/1 ${SERIF_FONTS}; letter-spacing: 0; }
 header { margin-bottom: 22pt; }
 h2 { font-size: 28pt; }
-h2.long, .full-page h2 { font-size: 19pt; }
+.side h2 { font-size: 25pt; }
+header h2.long, .full-page h2 { font-size: 19pt; }
 header p { margin-top: 7pt; font: 9pt/1.5 ${SANS_FONTS}; color: ${colors.secondaryText}; }
 .servings { display: inline-block; margin-right: 10pt; color: ${colors.text}; }
 [dir=rtl] .servings { margin: 0 0 0 10pt; }

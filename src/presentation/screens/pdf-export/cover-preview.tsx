@@ -13,7 +13,7 @@ export const COVER_PREVIEW_SIZE = { width: 208, height: 288 };
 
 const SCALE = COVER_PREVIEW_SIZE.width / getPrintableSize(PAGE_LAYOUTS.letter).width;
 const ARCH_WIDTH = 128;
-const LOGO_SIZE = 62;
+const LOGO_SIZE = 80;
 
 interface CoverPreviewProps {
   title: string;
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   arch: { borderTopLeftRadius: ARCH_WIDTH / 2, borderTopRightRadius: ARCH_WIDTH / 2 },
   archOutline: {
     width: ARCH_WIDTH,
-    height: 154,
+    height: 164,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
