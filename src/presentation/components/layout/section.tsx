@@ -1,3 +1,4 @@
+import { formatInteger } from '@presentation/strings/common';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
@@ -22,7 +23,7 @@ export function Section({ label, count, style, children }: SectionProps): ReactN
         <View style={styles.rule} />
         {count !== undefined && (
           <AppText variant="captionStrong" color="textSecondary">
-            {count}
+            {formatInteger(count)}
           </AppText>
         )}
       </View>
