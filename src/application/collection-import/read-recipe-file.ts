@@ -51,14 +51,30 @@ function declaresExcessiveSize(gzipBytes: Uint8Array): boolean {
   return byteCount > ENTRY_MAX_BYTE_COUNT && byteCount <= gzipBytes.length * DEFLATE_MAX_RATIO;
 }
 
-/** `yieldControl` is awaited between slices of work, and stops the read by rejecting. */
+/** Deleting the file leaves its space to the staged photos. */
+async function readAndDeleteFile({ fileSystem }: AppContext, uri: string): Promise<Result<Uint8Array>> {
+  try {
+    if (fileSystem.getFileSize(uri) > ENTRY_MAX_BYTE_COUNT) return failWith({ kind: 'entryTooLarge' });
+    const bytes = await fileSystem.readBytes(uri);
+    await fileSystem.deleteFile(uri);
+    return succeedWith(bytes);
+  } catch (cause) {
+    return failWith({ kind: 'unexpected', cause });
+  }
+}
+
+/**
+ * Parses a temporary file and deletes it. `yieldControl` is awaited between slices of work, and stops
+ * the read by rejecting.
+ */
 export async function readRecipeFile(
-  { fileSystem }: AppContext,
+  context: AppContext,
   { path, uri }: UnpackedFile,
   yieldControl: () => Promise<void>,
 ): Promise<Result<CollectionDocument>> {
-  if (fileSystem.getFileSize(uri) > ENTRY_MAX_BYTE_COUNT) return failWith({ kind: 'entryTooLarge' });
-  const bytes = await fileSystem.readBytes(uri);
+  const file = await readAndDeleteFile(context, uri);
+  if (file.status === 'failed') return file;
+  const bytes = file.value;
   if (!isGzip(bytes)) return parseCollectionFile(bytes, path);
 
   if (declaresExcessiveSize(bytes)) return failWith({ kind: 'entryTooLarge' });

@@ -92,8 +92,6 @@ async function scanFile(
 ): Promise<Result> {
   await reportFileFraction(0);
   const result = await readRecipeFile(context, file, () => reportFileFraction(0));
-  // Its space goes to the staged photos.
-  await context.fileSystem.deleteFile(file.uri);
   if (result.status === 'failed') return result;
 
   const document = result.value;

@@ -78,7 +78,12 @@ export async function unpackDocument(
   directoryUri: string,
   options: LongOperationOptions<number>,
 ): Promise<Result<UnpackedDocument>> {
-  if (!hasFreeSpace(context, document.byteCount ?? 0)) return failWith({ kind: 'storageFull' });
+  const byteCount = document.byteCount ?? 0;
+  // Only an archive may exceed the limit as a whole.
+  if (byteCount > ENTRY_MAX_BYTE_COUNT && hasRecipeFileExtension(document.name)) {
+    return failWith({ kind: 'entryTooLarge' });
+  }
+  if (!hasFreeSpace(context, byteCount)) return failWith({ kind: 'storageFull' });
   const uri = `${directoryUri}document`;
   await context.fileSystem.copyFile(document.uri, uri);
   if (!(await isZipFile(context, uri))) {

@@ -47,7 +47,7 @@ export const formatGuides: Record<CollectionFormat, FormatGuide> = {
   },
   crouton: {
     name: 'Crouton',
-    fileTypes: '.crumb or .zip',
+    fileTypes: '.crumb, .zip',
     guideTitle: 'Moving from Crouton',
     steps: [
       'In Crouton, open Settings and export your recipes.',
@@ -56,8 +56,8 @@ export const formatGuides: Record<CollectionFormat, FormatGuide> = {
     ],
   },
   schemaOrg: {
-    name: 'Nextcloud or schema.org',
-    fileTypes: '.zip or .json',
+    name: 'Nextcloud / schema.org',
+    fileTypes: '.zip, .json',
     guideTitle: 'Moving from Nextcloud Cookbook',
     steps: [
       'In Nextcloud Files, download your Recipes folder as a .zip file.',
@@ -77,7 +77,7 @@ export const formatGuides: Record<CollectionFormat, FormatGuide> = {
   },
   keepspoon: {
     name: 'Keepspoon',
-    fileTypes: '.json or .csv',
+    fileTypes: '.json, .csv',
     guideTitle: 'Moving from another Keepspoon',
     steps: [
       'On the other phone, open Settings, then Export & Backup.',
@@ -99,7 +99,7 @@ function formatNonzeroCounts(counts: [count: number, noun: string][], separator:
 export const collectionImportStrings = {
   title: 'Import a collection',
   introduction:
-    'Bring all your recipes over at once, with their photos and tags. You’ll see what was found before anything is added.',
+    'Bring your recipes, photos and tags over at once. You’ll see what was found before anything is added.',
   formatsLabel: 'How to get your file',
   privacyNote: 'The file is read on this phone. Nothing is uploaded.',
   chooseFile: 'Choose a file',
@@ -112,7 +112,7 @@ export const collectionImportStrings = {
 
   formatFoundTitle: (count: number): string => `${formatRecipeCount(count)} found`,
   nothingNew: 'There is nothing new to add from this file.',
-  jsonHasNoPhotos: 'A JSON export holds no photos. To bring those too, restore an encrypted backup instead.',
+  jsonHasNoPhotos: 'A JSON export holds no photos. To bring those too, restore a backup.',
   formatOrganization: ({ cookbookCount, mealPlanEntryCount }: CollectionCounts): string =>
     formatNonzeroCounts(
       [
@@ -153,7 +153,7 @@ export const collectionImportStrings = {
     unreadable: 'Can’t be read',
     failed: 'Failed',
     pending: 'Ready to add',
-    missingPhotos: 'Added without a photo',
+    missingPhotos: 'Added, but missing photos',
     remaining: 'Not added yet',
     added: 'Added',
     duplicate: 'Will be skipped',

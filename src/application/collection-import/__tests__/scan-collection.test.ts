@@ -9,7 +9,13 @@ import { listRecipeTitles } from '@tests/support/seed-recipes';
 import { unwrapResult } from '@tests/support/unwrap-result';
 import { strToU8, zipSync } from 'fflate';
 import { gzipSync } from 'node:zlib';
-import { createAbortingOptions, createImportContext, createPaprikaPhoto } from './run-import';
+import { scanCollection } from '../scan-collection';
+import {
+  createAbortingOptions,
+  createImportContext,
+  createPaprikaPhoto,
+  DEFAULT_OPTIONS,
+} from './run-import';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -132,6 +138,15 @@ describe('scanCollection', () => {
       });
     },
   );
+
+  it('refuses a CSV file past the limit before it copies the file', async () => {
+    const { context } = await createImportContext();
+    const document = { uri: 'content://absent', name: 'a.csv', byteCount: ENTRY_MAX_BYTE_COUNT + 1 };
+
+    expect(await scanCollection(context, document, DEFAULT_OPTIONS)).toMatchObject({
+      failure: { kind: 'entryTooLarge' },
+    });
+  });
 
   it('leaves no temporary file when it is cancelled', async () => {
     const { device, scanFile } = await createImportContext();

@@ -26,7 +26,8 @@ export function ReportStep({ outcome, progress, onResume, onChooseFile }: Report
   const { pending, added, skipped, failed } = job;
   const { countLabels, sectionLabels } = strings;
   const isStopped = pending.length > 0 || job.collection !== null;
-  const isSuccessful = !isStopped && (added.length > 0 || failed.length === 0);
+  const hasFailed = failure !== null || (!isStopped && added.length === 0 && failed.length > 0);
+  const statusIcon = isStopped ? 'pause' : 'checkmark';
   const openLibrary = (): void => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Library' }));
 
   const buttons = isStopped ? (
@@ -46,8 +47,8 @@ export function ReportStep({ outcome, progress, onResume, onChooseFile }: Report
     <ScreenBody footer={progress ?? buttons}>
       <SummaryCard
         job={job}
-        icon={isSuccessful ? 'checkmark' : 'alert'}
-        tone={isSuccessful ? 'primary' : 'warning'}
+        icon={hasFailed ? 'alert' : statusIcon}
+        tone={hasFailed ? 'warning' : 'primary'}
         title={isStopped ? strings.stoppedTitle : strings.formatAddedTitle(added.length)}
         counts={[
           { label: countLabels.added, count: added.length, color: 'primary' },
