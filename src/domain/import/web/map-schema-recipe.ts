@@ -15,6 +15,8 @@ import {
 } from './schema-node';
 import { readText } from './schema-text';
 
+type RecipeLines = Pick<ImportedRecipe, 'ingredients' | 'steps'>;
+
 /**
  * Maps a schema.org Recipe onto an ImportedRecipe. It reads the name, yield, ingredients,
  * instructions and url, and never nutrition, keywords or diet labels.
@@ -22,8 +24,10 @@ import { readText } from './schema-text';
 export function mapSchemaRecipe(recipe: SchemaNode): ImportedRecipe {
   const { servings, note } = parseServings(findValues(recipe, 'recipeYield', 'yield').map(readYield));
   const title = readText(findValues(recipe, 'name'), findValues(recipe, 'headline'));
-  const ingredients = readIngredients(findValues(recipe, ...INGREDIENT_PROPERTIES));
-  const steps = readSteps(findValues(recipe, ...INSTRUCTION_PROPERTIES));
+  const { ingredients, steps } = removeDuplicateCopy({
+    ingredients: readIngredients(findValues(recipe, ...INGREDIENT_PROPERTIES)),
+    steps: readSteps(findValues(recipe, ...INSTRUCTION_PROPERTIES)),
+  });
   return limitTitleLength({
     title,
     servings,
@@ -33,6 +37,17 @@ export function mapSchemaRecipe(recipe: SchemaNode): ImportedRecipe {
     notes: note ?? '',
     sourceUrl: parseWebUrl(readText(findValues(recipe, 'url'))),
   });
+}
+
+/** A page with one layout for phones and one for desktops can mark up every line in both. */
+function removeDuplicateCopy({ ingredients, steps }: RecipeLines): RecipeLines {
+  const getFirstHalf = (lines: string[]): string[] => lines.slice(0, lines.length / 2);
+  const isDuplicated = (lines: string[]): boolean =>
+    lines.length > 1 && getFirstHalf(lines).join('\n') === lines.slice(lines.length / 2).join('\n');
+  // One list alone can repeat on purpose, as for two equal layers.
+  return isDuplicated(ingredients) && isDuplicated(steps)
+    ? { ingredients: getFirstHalf(ingredients), steps: getFirstHalf(steps) }
+    : { ingredients, steps };
 }
 
 /** Returns the values of whichever of `propertyNames` has the most. Sites vary the names' letter case. */

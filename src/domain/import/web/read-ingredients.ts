@@ -5,13 +5,15 @@ import { prependHeading, readLines, readText } from './schema-text';
 /** A comma or semicolon that precedes an amount and is not inside parentheses. */
 const INGREDIENT_SEPARATOR = /[,;] (?=[\d¼-¾⅐-⅞])(?![^()]{0,60}\))/;
 const AMOUNT_AND_ITEM = /^[\d¼-¾⅐-⅞]\S{0,10} \S/;
+/** Recipe plugins put an ingredient's note in parentheses even if its author already has. */
+const DOUBLE_PARENTHESES = /\((\([^()]*\))\)/g;
 
 /** Returns the lines of a recipeIngredient property, which may be one string that lists them all. */
 export function readIngredients(property: unknown): string[] {
   const values = listValues(property);
   const isOneString = values.length === 1 && typeof values[0] === 'string';
   const lines = isOneString ? splitIngredientList(readLines(values)) : values.flatMap(readListEntry);
-  return lines.map(removeBullet).filter(Boolean);
+  return lines.map((line) => removeBullet(line).replace(DOUBLE_PARENTHESES, '$1')).filter(Boolean);
 }
 
 /** A list number is kept, because the "2." of "2. eggs" may be the amount. */

@@ -38,6 +38,28 @@ describe('mapSchemaRecipe', () => {
     expect(recipe).toMatchObject({ title: 'Buns', ingredients: ['1 egg'], steps: ['Bake.'] });
   });
 
+  it.each([
+    ['1 chili ((optional))', '1 chili (optional)'],
+    ['4 oz chocolate ((⅔ cup), chopped)', '4 oz chocolate ((⅔ cup), chopped)'],
+    ['1 lb beef (cubed (any cut))', '1 lb beef (cubed (any cut))'],
+  ])('reads the parentheses of %j as %j', (line, expected) => {
+    expect(mapSchemaRecipe({ recipeIngredient: [line] }).ingredients).toEqual([expected]);
+  });
+
+  it('keeps one copy of a recipe whose lines are all marked up twice', () => {
+    const recipe = mapSchemaRecipe({
+      recipeIngredient: ['1 egg', '50 g flour', '1 egg', '50 g flour'],
+      recipeInstructions: ['Mix.', 'Bake.', 'Mix.', 'Bake.'],
+    });
+    expect(recipe).toMatchObject({ ingredients: ['1 egg', '50 g flour'], steps: ['Mix.', 'Bake.'] });
+  });
+
+  it('keeps ingredients that repeat when the steps do not', () => {
+    const recipeIngredient = ['1 egg', '50 g flour', '1 egg', '50 g flour'];
+    const recipe = mapSchemaRecipe({ recipeIngredient, recipeInstructions: ['Mix.', 'Bake.'] });
+    expect(recipe.ingredients).toEqual(recipeIngredient);
+  });
+
   it('reads a yield that is a QuantitativeValue', () => {
     expect(mapSchemaRecipe({ recipeYield: { value: 6, unitText: 'servings' } }).servings).toBe(6);
   });
