@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
-import { removeBareNumbers } from '../import/text/list-marker';
+import { removeBareNumbers, type ListItem } from '../import/text/list-marker';
+import { isDecorationLine } from '../import/text/markdown';
 import { formatSubheading, isSubheading } from '../import/text/subheadings';
 import { createTextLine } from '../import/text/text-line';
 import { collapseWhitespace } from '../text/normalize-text';
@@ -7,21 +8,35 @@ import { collapseWhitespace } from '../text/normalize-text';
 const ISO_DATE = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])([T ]\d|$)/;
 const ISO_DURATION = /^P(?:0Y0M)?(?:(\d+)D)?(?:T(?:(\d+)H)?(?:(\d+)M)?(?:([\d.]+)S)?)?$/;
 
-/** Splits the text of an ingredient list into lines without list markers. A heading ends in a colon. */
-export function splitListText(text: string): string[] {
+interface ListLine extends ListItem {
+  isHeading: boolean;
+}
+
+/** The text of each line is without Markdown or a list marker. A heading ends in a colon. */
+function parseListLines(text: string): ListLine[] {
   const rawLines = text.split(/\r\n|[\r\n\u2028\u2029]/).map(collapseWhitespace);
   const lines = rawLines
     .flatMap((rawLine, index) => (rawLine === '' ? [] : createTextLine(rawLine, !rawLines[index - 1])))
-    .filter((line) => line.text !== '');
-  return lines.map((line, index) =>
-    line.headingLevel !== null || isSubheading(line, index, lines)
-      ? formatSubheading(line)
-      : [line.text, ...line.linkTargets.map((target) => `(${target})`)].join(' '),
+    .filter((line) => line.text !== '' && !isDecorationLine(line.text));
+  return lines.map((line, index) => {
+    const isHeading = line.headingLevel !== null || isSubheading(line, index, lines);
+    const linkedText = [line.text, ...line.linkTargets.map((target) => `(${target})`)].join(' ');
+    return { ...line, isHeading, text: isHeading ? formatSubheading(line) : linkedText };
+  });
+}
+
+/** Keeps a leading number, which is the amount in "(2) cans", unless the whole list is numbered. */
+export function splitIngredientText(text: string): string[] {
+  const lines = parseListLines(text);
+  const listNumbers = lines.filter((line) => !line.isHeading).map((line) => line.listNumber);
+  const isNumberedList = listNumbers[0] === 1 && listNumbers[1] === 2 && !listNumbers.includes(null);
+  return lines.map((line) =>
+    line.listKind === 'number' && !isNumberedList ? line.listMarker + line.text : line.text,
   );
 }
 
 export function splitStepText(text: string): string[] {
-  return removeBareNumbers(splitListText(text));
+  return removeBareNumbers(parseListLines(text).map((line) => line.text));
 }
 
 /** Reads only ISO 8601, in local time if it has no offset: "01/02/2024" is ambiguous. */

@@ -67,6 +67,7 @@ describe('CSV', () => {
     ['01/02/2024', '15/03/2024'],
     ['2/1/2024', '3/15/2024'],
     ['01.02.2024', '03.04.2024'],
+    ['45323', '45366'],
     ['1 Feb 2024', 'March 15, 2024'],
   ])('reads %s as February 1 in a column that also has %s', (firstDate, secondDate) => {
     const [recipe] = readRows(`Name;Steps;Created\nPie;Bake.;${firstDate}\nTea;Brew.;${secondDate}`);

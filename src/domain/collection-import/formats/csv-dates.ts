@@ -13,10 +13,19 @@ const DATE_NOTATIONS = [
   ['D MMM YYYY', 'D MMMM YYYY', 'D-MMM-YYYY', 'MMM D, YYYY', 'MMMM D, YYYY'],
 ];
 const SAMPLE_CELL_COUNT = 100;
+/** A date cell without a date format shows its count of days since SERIAL_EPOCH. */
+const SERIAL_DATE = /^[345]\d{4}$/;
+const SERIAL_EPOCH = '1899-12-30';
 
 function parseDate(text: string, patterns: string[]): string | undefined {
   const date = dayjs(text.replace(/\b0(?=\d)/g, ''), patterns, true);
   return date.isValid() ? date.toISOString() : undefined;
+}
+
+function parseStandaloneDate(text: string): string | undefined {
+  return SERIAL_DATE.test(text)
+    ? dayjs(SERIAL_EPOCH).add(Number(text), 'day').toISOString()
+    : parseIsoDate(text);
 }
 
 /**
@@ -28,5 +37,5 @@ export function createDateParser(cells: string[]): (text: string) => string | un
   const [notation, ...otherNotations] = DATE_NOTATIONS.filter((patterns) =>
     samples.every((text) => parseDate(text, patterns)),
   );
-  return notation && otherNotations.length === 0 ? (text) => parseDate(text, notation) : parseIsoDate;
+  return notation && otherNotations.length === 0 ? (text) => parseDate(text, notation) : parseStandaloneDate;
 }

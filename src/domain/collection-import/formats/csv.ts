@@ -9,7 +9,7 @@ import { z } from 'zod';
 import type { CollectionImportFailure } from '../collection-import-failure';
 import { createRecipeDocument, type CollectionItem, type RecipeDocument } from '../collection-item';
 import { createCollectionItem } from '../create-collection-item';
-import { splitListText, splitStepText } from '../field-text';
+import { splitIngredientText, splitStepText } from '../field-text';
 import type { ColumnKind } from './csv-columns';
 import { createDateParser } from './csv-dates';
 import { parseCsvTable, type CsvHeader, type CsvRow } from './csv-table';
@@ -18,9 +18,9 @@ const uuidSchema = z.guid();
 
 /** A cell without line breaks lists its ingredients with semicolons, bars or commas. */
 function splitIngredientCell(cell: string): string[] {
-  if (cell.includes('\n')) return splitListText(cell);
+  if (cell.includes('\n')) return splitIngredientText(cell);
   const parts = cell.split(/[;|](?![^()]{0,60}\))/);
-  return splitListText((parts.length > 1 ? parts : readIngredients(cell)).join('\n'));
+  return splitIngredientText((parts.length > 1 ? parts : readIngredients(cell)).join('\n'));
 }
 
 function splitStepCell(cell: string): string[] {

@@ -1,7 +1,7 @@
 import { parseServings } from '@domain/import/parse-servings';
 import { z } from 'zod';
 import { createCollectionItem } from '../create-collection-item';
-import { splitListText, splitStepText } from '../field-text';
+import { splitIngredientText, splitStepText } from '../field-text';
 import { createBase64Sources, createJsonMapper, createListField, textField } from './json-fields';
 
 /** Mela counts seconds from Apple's reference date. */
@@ -33,7 +33,7 @@ export const mapMelaRecipe = createJsonMapper(melaSchema, (recipe) =>
     sourceId: recipe.id,
     title: recipe.title,
     yield: parseServings(recipe.yield),
-    ingredients: splitListText(recipe.ingredients),
+    ingredients: splitIngredientText(recipe.ingredients),
     steps: splitStepText(recipe.instructions),
     paragraphs: [recipe.text, recipe.notes],
     details: [

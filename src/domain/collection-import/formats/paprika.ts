@@ -1,7 +1,7 @@
 import { parseServings } from '@domain/import/parse-servings';
 import { z } from 'zod';
 import { createCollectionItem } from '../create-collection-item';
-import { formatRating, parseIsoDate, splitListText, splitStepText } from '../field-text';
+import { formatRating, parseIsoDate, splitIngredientText, splitStepText } from '../field-text';
 import { createBase64Sources, createJsonMapper, createListField, textField } from './json-fields';
 
 const paprikaSchema = z.object({
@@ -31,7 +31,7 @@ export const mapPaprikaRecipe = createJsonMapper(paprikaSchema, (recipe) => {
     sourceId: recipe.uid,
     title: recipe.name,
     yield: parseServings(recipe.servings),
-    ingredients: splitListText(recipe.ingredients),
+    ingredients: splitIngredientText(recipe.ingredients),
     steps: splitStepText(recipe.directions),
     paragraphs: [recipe.description, recipe.notes],
     details: [

@@ -3,7 +3,7 @@ import { convertHtmlToLines } from '@domain/import/web/html-text';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { createRecipeDocument, type CollectionItem, type RecipeDocument } from '../collection-item';
 import { createCollectionItem } from '../create-collection-item';
-import { formatDuration, formatRating, splitListText, splitStepText } from '../field-text';
+import { formatDuration, formatRating, splitIngredientText, splitStepText } from '../field-text';
 
 const RECIPE_START_TAG = /<div class=["']?recipe-details\b[^<>]*>/;
 
@@ -25,7 +25,7 @@ function mapRecipeHtml(html: string): CollectionItem {
     sourceId: readValue('recipeId'),
     title: readValue('name'),
     yield: parseServings(readValue('recipeYield')),
-    ingredients: splitListText(readValue('recipeIngredients')),
+    ingredients: splitIngredientText(readValue('recipeIngredients')),
     steps: splitStepText(readValue('recipeDirections')),
     paragraphs: [readValue('recipeNotes')],
     details: [
