@@ -39,7 +39,7 @@ export function Chip({
           {text}
         </AppText>
         {caption !== undefined && (
-          <AppText variant="caption" color={captionColor}>
+          <AppText variant="caption" color={captionColor} style={styles.caption}>
             {caption}
           </AppText>
         )}
@@ -66,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
   },
   text: { flexShrink: 1 },
+  caption: { flexShrink: 0 },
   neutral: { borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
   outlined: { borderColor: colors.divider, backgroundColor: colors.surface },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
