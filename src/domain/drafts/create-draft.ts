@@ -23,7 +23,7 @@ const EMPTY_RECIPE: ImportedRecipe = {
 };
 
 /** An empty list gets one blank row to type in. */
-function createRows(texts: readonly string[]): DraftRow[] {
+export function createRows(texts: readonly string[]): DraftRow[] {
   return (texts.length === 0 ? [''] : texts).map((text, index) => ({ key: `initial-${index}`, text }));
 }
 

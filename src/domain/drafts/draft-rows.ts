@@ -1,8 +1,7 @@
 import { removeListMarker } from '../import/text/list-marker';
+import { LINE_BREAK } from '../import/text/read-lines';
 import { isHeadingLine } from '../ingredients/heading';
 import type { DraftRow } from './recipe-draft';
-
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
 export interface RowEdit {
   kind: 'typing' | 'return' | 'paste';

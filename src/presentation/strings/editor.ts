@@ -32,6 +32,7 @@ export const editorStrings = {
     placeholder: 'What comes next?',
     formatRowLabel: (rowNumber: number | null): string => `Step ${rowNumber ?? 'heading'}`,
   },
+  formatPlainTextLabel: (listLabel: string): string => `${listLabel}, one per line`,
   formatRemoveLabel: (itemLabel: string): string => `Remove ${itemLabel.toLowerCase()}`,
   formatReorderLabel: (itemLabel: string): string => `Reorder ${itemLabel.toLowerCase()}`,
   moveEarlier: 'Move earlier',
@@ -39,7 +40,7 @@ export const editorStrings = {
   formatMoved: (position: number): string => `Moved to position ${position}`,
 
   notes: 'Notes',
-  notesPlaceholder: 'Who it came from, what you’d change next time',
+  notesPlaceholder: 'Anything worth remembering',
   sourceUrl: 'Source address',
   sourceUrlPlaceholder: 'https://',
 

@@ -8,13 +8,14 @@ export const photoStrings = {
   formatPhotoLabel: (position: number): string => `Photo ${position}`,
   adding: 'Adding photo',
   notAdded: 'Photo not added yet',
-  formatUnreadable: (count: number): string => `${formatCount(count, 'picture')} couldn’t be read`,
+  formatUnreadable: (count: number): string =>
+    `${formatCount(count, 'picture')} couldn’t be read. Try another copy, or a screenshot.`,
   dismiss: 'Dismiss',
 
   takePhotos: 'Take photos',
   takePhotosDetail: 'One, or several in a row',
   choosePhotos: 'Choose from gallery',
-  choosePhotosDetail: 'Photos or screenshots you already have',
+  choosePhotosDetail: 'Your photos and screenshots',
   galleryDenied: 'Keepspoon needs photo access to add the pictures you choose. You can allow it in Settings.',
   openSettings: 'Open Settings',
 };

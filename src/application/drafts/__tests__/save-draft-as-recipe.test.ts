@@ -1,4 +1,4 @@
-import { getDraft, listPhotoFiles, pauseStorage, writeCameraImage } from '@tests/support/draft-fixtures';
+import { listPhotoFiles, pauseStorage, writeCameraImage } from '@tests/support/draft-fixtures';
 import { listRecipeTitles, seedPhoto, seedRecipe } from '@tests/support/seed-recipes';
 import { createTestContext } from '@tests/support/test-device';
 import { unwrapResult } from '@tests/support/unwrap-result';

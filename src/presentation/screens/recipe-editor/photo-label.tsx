@@ -22,7 +22,6 @@ export function PhotoLabel({ text, trailingIcon }: { text: string; trailingIcon?
 
 const useStyles = createThemedStyles((colors) => ({
   pill: {
-    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -95,7 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xs,
     borderRadius: RADII.control,
   },
-  photo: { justifyContent: 'flex-end', padding: 6 },
+  photo: { alignItems: 'flex-start', justifyContent: 'flex-end', padding: 6 },
   thumbnail: { borderRadius: RADII.control },
   pending: { backgroundColor: colors.surfaceVariant },
   failed: { backgroundColor: colors.errorContainer },

@@ -1,20 +1,27 @@
+import { updateDraft } from '@application/drafts/update-draft';
+import { createRows } from '@domain/drafts/create-draft';
 import { countFilledRows, listRowNumbers } from '@domain/drafts/draft-rows';
 import type { RowField } from '@domain/drafts/recipe-draft';
 import { Button } from '@presentation/components/buttons/button';
+import { TextField } from '@presentation/components/inputs/text-field';
 import { Card } from '@presentation/components/layout/card';
 import { Section } from '@presentation/components/layout/section';
+import { useAppContext } from '@presentation/hooks/use-app-context';
 import { editorStrings } from '@presentation/strings/editor';
 import { SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useDraftState } from './editor-context';
 import { EditorRow } from './editor-row';
 import { ReorderGrid } from './reorder-grid';
 import { useRowActions } from './use-row-actions';
 
-/** The ingredients or the steps. It selects no row text; each row selects its own. */
-export function RowList({ field }: { field: RowField }): ReactNode {
+/** Draggable rows are not virtualized, so the thousands of lines of a large paste would freeze the app. */
+const MAX_DRAGGABLE_ROW_COUNT = 150;
+
+/** Selects no row text; each row selects its own. */
+function DraggableRows({ field }: { field: RowField }): ReactNode {
   const actions = useRowActions(field);
   const rowKeys = useDraftState(useShallow(({ draft }) => draft[field].map((row) => row.key)));
   const rowNumbers = useDraftState(useShallow(({ draft }) => listRowNumbers(draft[field])));
@@ -50,3 +57,27 @@ export function RowList({ field }: { field: RowField }): ReactNode {
     </Section>
   );
 }
+
+function PlainTextRows({ field }: { field: RowField }): ReactNode {
+  const context = useAppContext();
+  const rows = useDraftState(({ draft }) => draft[field]);
+  return (
+    <TextField
+      label={editorStrings.formatPlainTextLabel(editorStrings[field].label)}
+      value={rows.map((row) => row.text).join('\n')}
+      onChangeText={(text) => updateDraft(context, { [field]: createRows(text.split('\n')) })}
+      multiline
+      style={styles.plainText}
+    />
+  );
+}
+
+/** The ingredients or the steps. */
+export function RowList({ field }: { field: RowField }): ReactNode {
+  const isDraggable = useDraftState(({ draft }) => draft[field].length <= MAX_DRAGGABLE_ROW_COUNT);
+  return isDraggable ? <DraggableRows field={field} /> : <PlainTextRows field={field} />;
+}
+
+const styles = StyleSheet.create({
+  plainText: { maxHeight: 280 },
+});

@@ -10,10 +10,13 @@ import { useAppContext } from '@presentation/hooks/use-app-context';
 import { editorStrings } from '@presentation/strings/editor';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
+import { MAX_FONT_SCALE } from '@presentation/theme/typography';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDraftState } from './editor-context';
 import { FieldAnchor, useHasFieldError } from './field-anchor';
+
+const DIGITS_WIDTH = 36;
 
 export function ServingsField(): ReactNode {
   const styles = useStyles();
@@ -21,6 +24,8 @@ export function ServingsField(): ReactNode {
   const servingsText = useDraftState(({ draft }) => draft.servingsText);
   const [isFocused, setIsFocused] = useState(false);
   const hasError = useHasFieldError('servingsText', !isFocused);
+  const { fontScale } = useWindowDimensions();
+  const width = SPACING.xl + DIGITS_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   function stepServings(direction: 1 | -1): void {
     playSelectionHaptic();
@@ -51,7 +56,7 @@ export function ServingsField(): ReactNode {
             onBlur={() => setIsFocused(false)}
             inputMode="decimal"
             enterKeyHint="done"
-            style={[styles.input, isFocused && styles.focused, hasError && styles.invalid]}
+            style={[styles.input, { width }, isFocused && styles.focused, hasError && styles.invalid]}
           />
           <IconButton
             icon="add"
@@ -73,7 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   stepper: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
   input: {
-    width: 64,
     minHeight: SIZES.touchTarget,
     textAlign: 'center',
     borderWidth: 1,

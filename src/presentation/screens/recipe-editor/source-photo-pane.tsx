@@ -8,7 +8,7 @@ import { createThemedStyles } from '@presentation/theme/theme';
 import { SIZES, SPACING } from '@presentation/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDraftState, useEditor } from './editor-context';
 import { PhotoLabel } from './photo-label';
 import { ZoomableSourcePhoto } from './zoomable-source-photo';
@@ -102,7 +102,13 @@ export function SourcePhotoPane(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  pane: { overflow: 'hidden', backgroundColor: colors.photoBackground },
+  pane: {
+    overflow: 'hidden',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+    backgroundColor: colors.photoBackground,
+  },
   controls: {
     position: 'absolute',
     start: SPACING.md,

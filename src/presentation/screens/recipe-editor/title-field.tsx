@@ -65,7 +65,7 @@ export function TitleField(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   // The input's own padding is part of the space around the title.
-  field: { gap: SPACING.sm, marginVertical: -SPACING.md },
+  field: { gap: SPACING.sm, marginTop: -SPACING.md, marginBottom: -SPACING.sm },
   input: {
     minHeight: SIZES.touchTarget,
     paddingTop: 6,

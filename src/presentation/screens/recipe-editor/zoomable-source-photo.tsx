@@ -1,9 +1,13 @@
 import type { ImageSize } from '@domain/photos/image-encoder';
 import type { Photo } from '@domain/photos/photo';
 import { StoredImage } from '@presentation/components/media/stored-image';
+import { SIZES } from '@presentation/theme/tokens';
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+
+/** A double tap zooms to this scale. The full-screen viewer goes further. */
+const MAX_SCALE = 3;
 
 interface ZoomableSourcePhotoProps {
   photo: Photo;
@@ -20,11 +24,9 @@ export function ZoomableSourcePhoto({
   onSwipe,
 }: ZoomableSourcePhotoProps): ReactNode {
   const zoomRef = useRef<ResumableZoomRefType>(null);
-  const aspectRatio = photo.width / photo.height;
-  const size = fitContainer(
-    aspectRatio,
-    aspectRatio > 1 ? viewportSize : { ...viewportSize, height: Infinity },
-  );
+  const isLandscape = photo.width > photo.height;
+  const maxHeight = isLandscape ? viewportSize.height : Infinity;
+  const size = fitContainer(photo.width / photo.height, { ...viewportSize, height: maxHeight });
 
   function panToTop(): void {
     zoomRef.current?.setTransformState({ scale: 1, translateX: 0, translateY: size.height / 2 }, false);
@@ -34,12 +36,13 @@ export function ZoomableSourcePhoto({
     <ResumableZoom
       ref={zoomRef}
       extendGestures
+      maxScale={MAX_SCALE}
       onSwipe={(direction) => {
         if (direction === 'left' || direction === 'right') onSwipe(direction === 'left' ? 1 : -1);
       }}
     >
       {/* The pan is clamped to the sizes that ResumableZoom measures in the same layout pass. */}
-      <View onLayout={() => requestAnimationFrame(panToTop)}>
+      <View onLayout={() => requestAnimationFrame(panToTop)} style={!isLandscape && styles.page}>
         <StoredImage
           fileUri={photo.fileUri}
           accessible
@@ -51,3 +54,8 @@ export function ZoomableSourcePhoto({
     </ResumableZoom>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets the last lines of the page pan clear of the buttons on the photo.
+  page: { paddingBottom: SIZES.row },
+});

@@ -44,6 +44,17 @@ test('Return starts the next row, and Backspace in that empty row removes it', a
   expect(listIngredientTexts()).toEqual(['1 egg']);
 });
 
+test('a list of thousands of lines is edited as plain text', async () => {
+  const device = await openNewRecipe();
+  await fillField('Title', 'Feast');
+
+  await fillField('Ingredient 1', '1 egg\n'.repeat(3000));
+  await fillField('Ingredients, one per line', '2 eggs\n'.repeat(200));
+  await pressButton('Save');
+
+  expect(device.selectRows('SELECT id FROM ingredient_lines')).toHaveLength(200);
+});
+
 test('a line is flagged only once the user leaves it', async () => {
   await openNewRecipe();
 
