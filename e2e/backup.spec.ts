@@ -5,7 +5,7 @@ import { expect, test, type AppDriver } from './support/app-fixture';
 const PASSPHRASE = 'tomato-42';
 const KEY_DERIVATION = { timeout: 60_000 };
 const BACKUP_FILE = {
-  name: 'Keepspoon-backup-2027-01-09.keepspoon',
+  name: 'Backup-2027-01-09.keepspoon',
   mimeType: 'application/octet-stream',
   buffer: readFileSync(join(__dirname, '../tests/fixtures/version-1/backup.keepspoon')),
 };
@@ -49,6 +49,8 @@ test('a backup brings everything back after all data is deleted', async ({ app, 
   await app.pressButton('Back');
   await app.checkState('backup-discard-confirmation');
   await app.pressButton('Stay here');
+  await app.receiveFile('Share');
+  await app.checkState('backup-shared');
   const backupFile = await app.receiveFile('Save to…');
   await app.checkState('backup-saved');
 
@@ -60,7 +62,15 @@ test('a backup brings everything back after all data is deleted', async ({ app, 
   await app.openTab('Library');
   await app.pressButton('Restore a backup or import a collection');
   await app.pressButton('Restore backup');
-  await app.pickFiles('Choose backup file', backupFile);
+  await app.pickFiles('Choose backup file', {
+    ...backupFile,
+    buffer: backupFile.buffer.subarray(0, 300_000),
+  });
+  await openBackup(app);
+  await expect(page.getByText(/damaged or cut off/)).toBeVisible(KEY_DERIVATION);
+  await app.checkState('restore-damaged');
+  await app.pickFiles('Choose another file', backupFile);
+  await expect(page.getByText(/^[\d.]+ MB$/)).toBeVisible();
   await openBackup(app);
   await expect(app.getControl('button', 'Restore everything')).toBeVisible(KEY_DERIVATION);
   await app.checkState('restore-summary-empty-library');
@@ -152,4 +162,19 @@ test('exports reach the share sheet unless the disk is full', async ({ app, page
   await submitPassphrases(app);
   await expect(page.getByText('Not enough space; nothing was lost')).toHaveCount(2);
   await app.checkState('backup-no-space');
+});
+
+test('a large export shows its progress and can be cancelled', async ({ app, page }) => {
+  test.slow();
+  await app.runDevAction('Load 10,000 generated recipes');
+  await openExportScreen(app);
+  await app.runDevAction('Pause file writes');
+  await app.pressButton('Export CSV');
+  await expect(page.getByText(/^Recipe [\d,]+ of 10,000$/)).toBeVisible();
+  await app.checkState('backup-export-progress');
+
+  await app.pressButton('Cancel');
+  await app.runDevAction('Clear all faults');
+
+  await expect(app.getControl('button', 'Export CSV')).toBeEnabled();
 });

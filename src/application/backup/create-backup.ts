@@ -119,7 +119,7 @@ async function writeBackup(
   await assertZipComplete(context, zipUri, collection);
   await fileSystem.deleteDirectory(contentUri);
 
-  const name = `Keepspoon-backup-${toLocalDate(new Date(collection.exportedAt))}.keepspoon`;
+  const name = `Backup-${toLocalDate(new Date(collection.exportedAt))}.keepspoon`;
   const uri = directoryUri + name;
   const key = await waitForKey(keyDerivation, createPhaseOptions(options, 'derivingEncryptionKey'));
   const request = { sourceUri: zipUri, targetUri: uri, key, header };

@@ -1,6 +1,7 @@
 import { PHOTO_DIRECTORY } from '@domain/photos/photo';
 import { failWith, SUCCEEDED, type Result } from '@domain/result';
 import type { AppContext } from '../app-context';
+import { discardDraft } from '../drafts/discard-draft';
 import { resolveFileUri } from '../photos/photo-files';
 import { attemptWrite } from '../storage/attempt-write';
 import { deleteAllTemporaryFiles } from '../storage/temporary-files';
@@ -10,7 +11,7 @@ export async function deleteAllData(context: AppContext): Promise<Result> {
   const { repositories, stores, fileSystem } = context;
   const deleted = await attemptWrite(context, () => repositories.collection.deleteAllRows());
   if (deleted.status === 'failed') return deleted;
-  stores.draft.setState({ draft: null, queuedImages: [] });
+  await discardDraft(context);
 
   // One step that fails must not keep the others from running.
   const outcomes = await Promise.allSettled([

@@ -15,8 +15,15 @@ function createNameSchema(maxLength: number): z.ZodString {
 
 const idSchema = z.string().min(1);
 
-/** The library sorts timestamps as text. z.iso.datetime would refuse the six-digit years of toISOString. */
-const timestampSchema = z.string().regex(/^[+-]?\d{4,6}-\d\d-\d\d/);
+/**
+ * Converts to UTC, because the library sorts timestamps as text. z.iso.datetime would refuse the
+ * six-digit years that toISOString can write.
+ */
+const timestampSchema = z
+  .string()
+  .regex(/^[+-]?\d{4,6}-\d\d-\d\d/)
+  .pipe(z.coerce.date())
+  .transform((date) => date.toISOString());
 
 /** The file name has no separator, dot or escape, so the path cannot leave the photo directory. */
 const fileUriSchema = z.string().regex(new RegExp(`^${PHOTO_DIRECTORY}[\\w-]{1,100}\\.jpg$`));

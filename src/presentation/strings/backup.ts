@@ -29,8 +29,8 @@ function formatByteProgress({ completedCount, totalCount }: CountProgress): stri
 const PROGRESS_FORMATTERS: Record<BackupPhase, (progress: CountProgress) => string> = {
   readingRecipes: formatRecipeProgress,
   copyingPhotos: formatPhotoProgress,
-  zipping: () => 'Packing everything into one file',
-  derivingEncryptionKey: () => 'Making a key from your passphrase',
+  zipping: () => 'Packing it into one file',
+  derivingEncryptionKey: () => 'Making the encryption key',
   encrypting: (progress) => `Encrypting ${formatByteProgress(progress)}`,
   derivingDecryptionKey: () => 'Checking the passphrase',
   decrypting: (progress) => `Decrypting ${formatByteProgress(progress)}`,
@@ -53,7 +53,7 @@ export const backupStrings = {
   hidePassphrase: 'Hide passphrase',
   submit: 'Create backup',
   creating: {
-    title: 'Creating encrypted backup',
+    title: 'Creating your backup',
     stopTitle: 'Stop the backup?',
     stopMessage: 'It isn’t finished. If you leave now, no backup is made.',
   },
@@ -87,7 +87,7 @@ export const COUNT_NAMES: readonly (readonly [keyof CollectionCounts, string])[]
 export const deleteAllDataStrings = {
   title: 'Delete all data?',
   message:
-    'Every recipe, photo, tag, cookbook, planned meal and draft on this phone is deleted. This can’t be undone. A purchase and the backups you saved are kept.',
+    'Every recipe, photo, tag, cookbook, planned meal and draft on this phone is deleted. This can’t be undone. Saved backups and your unlock stay.',
   confirmationWord: CONFIRMATION_WORD,
   fieldLabel: `Type ${CONFIRMATION_WORD} to confirm`,
   notConfirmed: `Type the word ${CONFIRMATION_WORD} first`,

@@ -16,7 +16,7 @@ export const restoreStrings = {
   pickFile: 'Choose backup file',
   fileSection: 'Backup file',
   changeFile: 'Choose another file',
-  passphraseHint: 'Enter the passphrase you chose when you made this backup.',
+  passphraseHint: 'The one you chose when you made this backup.',
   damagedHint:
     'The passphrase opens the start of this file, so the rest is damaged or cut off. Try another copy.',
   open: 'Open backup',
@@ -27,7 +27,7 @@ export const restoreStrings = {
   modes: {
     merge: {
       title: 'Merge',
-      detail: 'Adds what’s missing and keeps your edits',
+      detail: 'Adds only what’s missing',
       submit: 'Merge into my library',
     },
     replace: {

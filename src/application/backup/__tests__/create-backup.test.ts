@@ -30,9 +30,7 @@ describe('createBackup', () => {
 
     const backup = unwrapResult(await createBackup(context, PASSPHRASE, createOptions()));
 
-    expect(device.listCacheFiles()).toEqual([
-      expect.stringMatching(/Keepspoon-backup-[\d-]{10}\.keepspoon$/),
-    ]);
+    expect(device.listCacheFiles()).toEqual([expect.stringMatching(/Backup-[\d-]{10}\.keepspoon$/)]);
     expect(await context.fileSystem.readText(backup.uri)).not.toMatch(
       /Lemon Rice|fake-image|collection\.json/,
     );

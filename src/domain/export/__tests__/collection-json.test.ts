@@ -37,6 +37,15 @@ describe('parseCollectionJson', () => {
     });
   });
 
+  it.each([
+    ['2027-01-02T14:30:00+05:30', '2027-01-02T09:00:00.000Z'],
+    ['+055000-01-01T00:00:00.000Z', '+055000-01-01T00:00:00.000Z'],
+  ])('reads the timestamp %s as %s', (timestamp, expected) => {
+    const parsed = unwrapResult(parseEditedExport((json) => (json.recipes[0].createdAt = timestamp)));
+
+    expect(parsed.recipes[0].createdAt).toBe(expected);
+  });
+
   it('drops the entries of a recipe that was cut from the file', () => {
     const parsed = unwrapResult(parseEditedExport((json) => json.recipes.shift()));
 

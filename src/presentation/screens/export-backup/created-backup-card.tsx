@@ -26,6 +26,7 @@ interface CreatedBackupCardProps {
 
 export function CreatedBackupCard({ backup, onSaved }: CreatedBackupCardProps): ReactNode {
   const context = useAppContext();
+  const [isSaving, setIsSaving] = useState(false);
   const [isShared, setIsShared] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
   useAnnouncement(backupStrings.ready);
@@ -35,7 +36,9 @@ export function CreatedBackupCard({ backup, onSaved }: CreatedBackupCardProps): 
   }
 
   async function handleSave(): Promise<void> {
+    setIsSaving(true);
     const result = await saveBackup(context, backup);
+    setIsSaving(false);
     setFailure(result.status === 'failed' ? result.failure : null);
     if (result.status !== 'ok') return;
     // The app that received a share may still be reading the file.
@@ -78,6 +81,7 @@ export function CreatedBackupCard({ backup, onSaved }: CreatedBackupCardProps): 
             variant="tonal"
             icon="share-outline"
             label={backupStrings.share}
+            isDisabled={isSaving}
             onPress={handleShare}
             style={styles.action}
           />
