@@ -13,13 +13,19 @@ async function scrollPage(page: Page, distance: number) {
   await page.mouse.wheel(0, distance);
 }
 
+/** Starts slowly and sets its own timestamps, because the gestures read the velocity of the first moves. */
 async function dragFinger(page: Page, start: { x: number; y: number }, { deltaX = 0, deltaY = 0 }) {
-  const moveCount = 10;
+  const moveCount = 16;
+  const frameSeconds = 0.016;
+  const startSeconds = Date.now() / 1000;
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  for (let index = 1; index <= moveCount; index++) {
-    const point = { x: start.x + (deltaX * index) / moveCount, y: start.y + (deltaY * index) / moveCount };
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  for (let index = 0; index <= moveCount; index++) {
+    const progress = (index / moveCount) ** 3;
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: start.x + deltaX * progress, y: start.y + deltaY * progress }],
+      timestamp: startSeconds + index * frameSeconds,
+    });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

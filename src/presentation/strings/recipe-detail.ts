@@ -65,8 +65,8 @@ export const recipeDetailStrings = {
     action: 'Type it up',
   },
   completePrompt: {
-    title: 'Just a title so far',
-    message: 'Add the ingredients, the steps or a photo whenever you like.',
+    title: 'No ingredients or steps yet',
+    message: 'The recipe is saved. Add the rest whenever you like.',
     action: 'Fill it in',
   },
 

@@ -3,6 +3,7 @@ import { StoredImage } from '@presentation/components/media/stored-image';
 import { SPACING } from '@presentation/theme/tokens';
 import type { ReactElement, ReactNode, RefObject } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 import { getFittedSize, getZoomedSize } from './photo-sizes';
@@ -19,7 +20,6 @@ interface PhotoGalleryProps {
   /** The accessible name of the current photo. */
   label: string;
   onIndexChange: (index: number) => void;
-  /** Can be called several times for one pull. */
   onClose: () => void;
 }
 
@@ -33,6 +33,7 @@ export function PhotoGallery({
   onClose,
 }: PhotoGalleryProps): ReactNode {
   const viewport = useWindowDimensions();
+  const pullDistance = useSharedValue(0);
 
   function renderPhoto(photo: Photo): ReactElement {
     // A bitmap downscaled to the fitted size would blur when zoomed.
@@ -43,7 +44,9 @@ export function PhotoGallery({
 
   function handleVerticalPull({ translateY, released }: VerticalPullOptions): void {
     'worklet';
-    if (released && Math.abs(translateY) > CLOSE_PULL_DISTANCE) scheduleOnRN(onClose);
+    // After the release this runs on every frame, with a `translateY` that is already returning to 0.
+    if (released && pullDistance.get() > CLOSE_PULL_DISTANCE) scheduleOnRN(onClose);
+    pullDistance.set(released ? 0 : Math.abs(translateY));
   }
 
   return (

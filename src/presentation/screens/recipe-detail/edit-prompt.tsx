@@ -8,26 +8,25 @@ import { StyleSheet } from 'react-native';
 
 interface EditPromptProps {
   hasSourcePhoto: boolean;
+  hasNotes: boolean;
   onEdit: () => void;
 }
 
 /** For a recipe that has neither ingredients nor steps. */
-export function EditPrompt({ hasSourcePhoto, onEdit }: EditPromptProps): ReactNode {
-  const { transcribePrompt, completePrompt } = recipeDetailStrings;
-  // The compact form leaves the photo in view below it.
-  return hasSourcePhoto ? (
+export function EditPrompt({ hasSourcePhoto, hasNotes, onEdit }: EditPromptProps): ReactNode {
+  const { title, message, action } = hasSourcePhoto
+    ? recipeDetailStrings.transcribePrompt
+    : recipeDetailStrings.completePrompt;
+  // The compact form leaves the photo or the notes in view below it.
+  return hasSourcePhoto || hasNotes ? (
     <Card>
-      <RowContent
-        icon="document-text-outline"
-        title={transcribePrompt.title}
-        subtitle={transcribePrompt.message}
-      />
-      <Button icon="create-outline" label={transcribePrompt.action} onPress={onEdit} style={styles.button} />
+      <RowContent icon="document-text-outline" title={title} subtitle={message} />
+      <Button icon="create-outline" label={action} onPress={onEdit} style={styles.button} />
     </Card>
   ) : (
     <Card>
-      <EmptyState icon="list-outline" title={completePrompt.title} message={completePrompt.message}>
-        <Button icon="create-outline" label={completePrompt.action} onPress={onEdit} />
+      <EmptyState icon="document-text-outline" title={title} message={message}>
+        <Button icon="create-outline" label={action} onPress={onEdit} />
       </EmptyState>
     </Card>
   );

@@ -45,9 +45,8 @@ export function RecipeBody({ recipe, format, canFitTwoColumns, onEdit }: RecipeB
       <View style={styles.titleBlock}>
         <AppText
           role="heading"
-          variant="recipeTitle"
+          variant={recipe.title.length > LONG_TITLE_LENGTH ? 'stateTitle' : 'recipeTitle'}
           maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
-          style={recipe.title.length > LONG_TITLE_LENGTH && styles.longTitle}
         >
           {recipe.title}
         </AppText>
@@ -58,7 +57,7 @@ export function RecipeBody({ recipe, format, canFitTwoColumns, onEdit }: RecipeB
           {hasIngredients || hasSteps ? (
             <FormatCard format={format} isScalable={hasIngredients} />
           ) : (
-            <EditPrompt hasSourcePhoto={sourcePhotos.length > 0} onEdit={onEdit} />
+            <EditPrompt hasSourcePhoto={sourcePhotos.length > 0} hasNotes={notes !== ''} onEdit={onEdit} />
           )}
           {hasIngredients && (
             <IngredientList ingredients={recipe.ingredients} isScaled={isScaled(format.scale)} />
@@ -89,7 +88,6 @@ export function RecipeBody({ recipe, format, canFitTwoColumns, onEdit }: RecipeB
 
 const styles = StyleSheet.create({
   titleBlock: { gap: SPACING.xs },
-  longTitle: { fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   sections: { gap: SPACING.xl },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },

@@ -28,7 +28,7 @@ function PresetCard({ factor, scale, onSelect }: TargetInputProps & { factor: nu
         onPress={() => onSelect(target)}
         style={styles.preset}
       >
-        <AppText variant="bodyStrong" color="primary" style={styles.presetTitle}>
+        <AppText variant="stateTitle" color="primary">
           {title}
         </AppText>
         {caption !== null && (
@@ -97,5 +97,4 @@ const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   presetCell: { flexGrow: 1, minWidth: '30%' },
   preset: { alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.lg },
-  presetTitle: { fontSize: 24, lineHeight: 30 },
 });
