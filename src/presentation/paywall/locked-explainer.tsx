@@ -7,17 +7,29 @@ import { lockedFeatureStrings, purchaseStrings } from '@presentation/strings/pur
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CookbooksIllustration } from './cookbooks-illustration';
 import { MealPlanIllustration } from './meal-plan-illustration';
 import { PendingBanner } from './pending-banner';
 
 const DISC_DIAMETER = 212;
+const MIN_ILLUSTRATION_SCALE = 0.45;
+
+/** About what the bars, texts and buttons take at the default text size. */
+const RESERVED_HEIGHT = 545;
+
+/** Shrinks the illustration where it would push the texts out of view. */
+function useIllustrationScale(): number {
+  const { height, fontScale } = useWindowDimensions();
+  const freeHeight = height - RESERVED_HEIGHT * fontScale;
+  return Math.min(1, Math.max(MIN_ILLUSTRATION_SCALE, freeHeight / DISC_DIAMETER));
+}
 
 /** What a paid tab shows below its header to a user without the entitlement. */
 export function LockedExplainer({ feature }: { feature: keyof typeof lockedFeatureStrings }): ReactNode {
   const styles = useStyles();
   const { openPaywall, startRestore } = useEntitlementGate();
+  const scale = useIllustrationScale();
   const { title, message } = lockedFeatureStrings[feature];
 
   return (
@@ -31,8 +43,10 @@ export function LockedExplainer({ feature }: { feature: keyof typeof lockedFeatu
       }
     >
       <View style={[styles.column, styles.introduction]}>
-        <View aria-hidden style={styles.disc}>
-          {feature === 'cookbooks' ? <CookbooksIllustration /> : <MealPlanIllustration />}
+        <View aria-hidden style={[styles.illustration, { height: DISC_DIAMETER * scale }]}>
+          <View collapsable={false} style={[styles.disc, { transform: [{ scale }] }]}>
+            {feature === 'cookbooks' ? <CookbooksIllustration /> : <MealPlanIllustration />}
+          </View>
         </View>
         <View style={styles.badge}>
           <Icon name="lock-closed" size={13} color="primary" />
@@ -57,12 +71,12 @@ export function LockedExplainer({ feature }: { feature: keyof typeof lockedFeatu
 const useStyles = createThemedStyles((colors) => ({
   column: { width: '100%', maxWidth: 400, alignSelf: 'center', gap: SPACING.sm },
   introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  illustration: { justifyContent: 'center', marginBottom: SPACING.sm },
   disc: {
     width: DISC_DIAMETER,
     height: DISC_DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: SPACING.lg,
     borderRadius: RADII.pill,
     backgroundColor: colors.primaryContainer,
   },

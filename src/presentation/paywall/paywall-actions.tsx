@@ -21,7 +21,7 @@ export function PaywallBanner({ paywall }: { paywall: Paywall }): ReactNode {
   );
   if (failedResult !== undefined)
     return <Banner tone="error" message={describeFailure(failedResult.failure)} />;
-  if (productResult?.status === 'ok' && productResult.value.state === 'purchased') {
+  if (paywall.isOwned) {
     return <Banner tone="primary" icon="receipt-outline" message={purchaseStrings.alreadyOwned} />;
   }
   return <PendingBanner />;
@@ -41,6 +41,7 @@ export function PaywallMainAction({
     return <StoreProgress label={purchaseStrings.loadingPrice} onCancel={onClose} />;
   if (productResult.status !== 'ok')
     return <Button label={commonStrings.tryAgain} onPress={paywall.loadProduct} />;
+  if (paywall.isOwned) return <Button label={purchaseStrings.unlockOwned} onPress={paywall.startRestore} />;
 
   const label =
     purchaseResult?.status === 'failed'

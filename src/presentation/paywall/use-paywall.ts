@@ -11,6 +11,8 @@ export interface Paywall {
   /** At most one of `purchaseResult` and `restoreResult` is defined: that of the latest request. */
   purchaseResult: PurchaseResult | undefined;
   restoreResult: PurchaseResult | undefined;
+  /** The store account already has the product, as after a reinstall. */
+  isOwned: boolean;
   isPurchasing: boolean;
   isRestoring: boolean;
   loadProduct: () => void;
@@ -47,6 +49,7 @@ export function usePaywall(): Paywall {
     productResult,
     purchaseResult: purchase.result,
     restoreResult: restore.result,
+    isOwned: productResult?.status === 'ok' && productResult.value.state === 'purchased',
     isPurchasing: purchase.isWaiting,
     isRestoring: restore.isWaiting,
     loadProduct,

@@ -9,7 +9,8 @@ export const purchaseStrings = {
   formatUnlockFor: (localizedPrice: string): string => `Unlock for ${localizedPrice}`,
   loadingPrice: 'Getting the price…',
   purchasing: 'Waiting for the store…',
-  alreadyOwned: 'You’ve bought this before. Restoring it is free.',
+  alreadyOwned: 'You’ve bought this before.',
+  unlockOwned: 'Unlock for free',
   pendingTitle: 'Waiting for approval',
   pendingMessage: 'The Cookbook Pack unlocks by itself once your payment is approved.',
   unlockedTitle: 'Cookbook Pack unlocked',
@@ -22,7 +23,7 @@ export const purchaseStrings = {
   restoringTitle: 'Looking for your purchase',
   restoringMessage: 'Restoring is free. The store may ask you to sign in.',
   restoredTitle: 'Cookbook Pack restored',
-  restoredMessage: 'Welcome back. You weren’t charged.',
+  restoredMessage: 'Welcome back. It’s all yours.',
   nothingToRestoreTitle: 'Nothing to restore',
   nothingToRestoreMessage:
     'This store account has no Cookbook Pack. If you bought it with another, sign in to that one and try again.',

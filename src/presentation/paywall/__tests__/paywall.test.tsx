@@ -62,9 +62,9 @@ describe('the unlock sheet', () => {
     async (unlockLabel, closeLabel, expectedHeading) => {
       const { device, context } = await createTestContext();
       await seedRecipe(context);
-      device.store.addPurchase();
       await renderApp(device);
       await longPressButton('Lemon Rice');
+      device.store.addPurchase();
 
       await pressButton(unlockLabel);
       expect(screen.getByText(expectedHeading)).toBeOnTheScreen();
@@ -84,6 +84,17 @@ describe('the unlock sheet', () => {
     await pressButton('Continue');
 
     expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+
+  it('shows no price to an account that already owns the product', async () => {
+    const store = await renderSettings();
+    store.addPurchase();
+    await pressButton('Unlock Cookbook Pack');
+
+    await pressButton('Unlock for free');
+
+    expect(screen.getByText('Cookbook Pack restored')).toBeOnTheScreen();
+    expect(store.calls).not.toContain('purchase');
   });
 
   it('restores although the price failed to load', async () => {

@@ -1,5 +1,6 @@
 import type { CountedTag } from '@domain/tags/tag';
 import { collapseWhitespace, createSearchText } from '@domain/text/normalize-text';
+import { Button } from '@presentation/components/buttons/button';
 import { EmptyState } from '@presentation/components/feedback/empty-state';
 import { SearchField } from '@presentation/components/inputs/search-field';
 import { Section } from '@presentation/components/layout/section';
@@ -70,7 +71,9 @@ export function TagList({ tags, onRename, onDelete }: TagListProps): ReactNode {
             icon="search-outline"
             title={manageTagsStrings.noResultsTitle}
             message={manageTagsStrings.noResultsMessage}
-          />
+          >
+            <Button variant="tonal" label={manageTagsStrings.showAll} onPress={() => changeSearchText('')} />
+          </EmptyState>
         }
         // Otherwise the list would scroll to follow a renamed tag to its new index.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -28,9 +28,9 @@ export function TagRow({ tag, isFirst, isLast, onRename, onDelete }: TagRowProps
         </AppText>
       </View>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         variant="tonal"
-        diameter={32}
+        diameter={34}
         label={manageTagsStrings.formatRenameLabel(tag.name)}
         onPress={() => onRename(tag)}
       />

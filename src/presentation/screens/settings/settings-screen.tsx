@@ -14,7 +14,9 @@ import { formatInteger } from '@presentation/strings/common';
 import { manageTagsStrings } from '@presentation/strings/manage-tags';
 import { tabLabels } from '@presentation/strings/navigation';
 import { formatLastBackup, settingsStrings } from '@presentation/strings/settings';
+import { SPACING } from '@presentation/theme/tokens';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppearanceRow } from './appearance-row';
 import { DefaultUnitsRow } from './default-units-row';
 import { PurchaseCard } from './purchase-card';
@@ -28,49 +30,56 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
     <Screen>
       <TabHeader title={tabLabels.Settings} />
       <ScreenBody>
-        <PurchaseCard />
-        <Section label={settingsStrings.preferences}>
+        <View style={styles.groups}>
+          <PurchaseCard />
+          <Section label={settingsStrings.preferences}>
+            <RowGroup>
+              <DefaultUnitsRow />
+              <AppearanceRow />
+              <ListRow
+                icon="pricetags-outline"
+                title={manageTagsStrings.title}
+                value={tags && formatInteger(tags.length)}
+                onPress={() => navigation.navigate('ManageTags')}
+              />
+            </RowGroup>
+          </Section>
+          <Section label={settingsStrings.yourData}>
+            <RowGroup>
+              <ListRow
+                icon="shield-checkmark-outline"
+                title={settingsStrings.exportBackup}
+                value={formatLastBackup(lastBackupAt)}
+                onPress={() => navigation.navigate('ExportBackup')}
+              />
+              <ListRow
+                icon="download-outline"
+                title={settingsStrings.importCollection}
+                onPress={() => navigation.navigate('CollectionImport')}
+              />
+              <ListRow
+                icon="information-circle-outline"
+                title={aboutStrings.title}
+                onPress={() => navigation.navigate('About')}
+              />
+            </RowGroup>
+          </Section>
           <RowGroup>
-            <DefaultUnitsRow />
-            <AppearanceRow />
             <ListRow
-              icon="pricetags-outline"
-              title={manageTagsStrings.title}
-              value={tags && formatInteger(tags.length)}
-              onPress={() => navigation.navigate('ManageTags')}
+              icon="trash-outline"
+              title={settingsStrings.deleteAllData}
+              isDestructive
+              onPress={() => setIsDeleteSheetOpen(true)}
             />
           </RowGroup>
-        </Section>
-        <Section label={settingsStrings.yourData}>
-          <RowGroup>
-            <ListRow
-              icon="shield-checkmark-outline"
-              title={settingsStrings.exportBackup}
-              value={formatLastBackup(lastBackupAt)}
-              onPress={() => navigation.navigate('ExportBackup')}
-            />
-            <ListRow
-              icon="download-outline"
-              title={settingsStrings.importCollection}
-              onPress={() => navigation.navigate('CollectionImport')}
-            />
-            <ListRow
-              icon="information-circle-outline"
-              title={aboutStrings.title}
-              onPress={() => navigation.navigate('About')}
-            />
-          </RowGroup>
-        </Section>
-        <RowGroup>
-          <ListRow
-            icon="trash-outline"
-            title={settingsStrings.deleteAllData}
-            isDestructive
-            onPress={() => setIsDeleteSheetOpen(true)}
-          />
-        </RowGroup>
+        </View>
       </ScreenBody>
       {isDeleteSheetOpen && <DeleteAllDataSheet onClose={() => setIsDeleteSheetOpen(false)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Tighter than ScreenBody's gap, so that every row fits on a typical phone.
+  groups: { gap: SPACING.lg },
+});
