@@ -39,6 +39,13 @@ test('an empty clipboard is reported', async ({ app, page }) => {
   await app.checkState('paste-import-clipboard-empty');
 });
 
+test('Parse without text asks for a recipe', async ({ app, page }) => {
+  await app.pressButton('Parse');
+
+  await expect(page.getByText('Paste or type a recipe first')).toBeVisible();
+  await app.checkState('paste-import-blank');
+});
+
 test('text over the limit is refused and the earlier text stays', async ({ app, page }) => {
   await app.fillField('Recipe text', RECIPE_TEXT);
   await app.fillField('Recipe text', 'rice '.repeat(40_001));

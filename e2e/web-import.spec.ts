@@ -57,6 +57,17 @@ test('a recipe whose image fails still arrives', async ({ app, page }) => {
   await app.checkState('web-import-without-image');
 });
 
+test('a recipe that is imported on a full disk saves once there is room', async ({ app, page }) => {
+  await app.runDevAction('Fill the disk');
+  await importUrl(app, app.getFixtureUrl('/lemon-rice'));
+  await expect(page.getByText('Not enough space; nothing was lost')).toBeVisible();
+  await app.checkState('web-import-storage-full');
+  await app.runDevAction('Clear all faults');
+  await app.pressButton('Save');
+
+  await expect(page.getByRole('heading', { name: 'Lemon Rice' })).toBeVisible();
+});
+
 test('each failed request has its own message, keeps the URL and offers Paste', async ({ app, page }) => {
   for (const [stateName, path, message] of FAILURES) {
     await importUrl(app, app.getFixtureUrl(path));
