@@ -25,37 +25,40 @@ interface PhotoCarouselProps {
   size: { width: number; height: number };
 }
 
+/** One button to a screen reader, which pages through the photos in the viewer. */
 export function PhotoCarousel({ photos, size }: PhotoCarouselProps): ReactNode {
   const navigation = useNavigation();
   const [index, setIndex] = useState(0);
 
   return (
-    // A Touchable would dim at the start of every swipe. Screen readers page through the photos in the viewer.
-    <Pressable
-      role="button"
-      aria-label={photoViewerStrings.formatPhotoLabel(index, photos.length)}
-      accessibilityHint={photoViewerStrings.openHint}
-      onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
-    >
-      <Carousel
-        data={photos}
-        keyExtractor={(photo) => photo.id}
-        renderItem={({ item: photo }) => (
-          <View>
-            <StoredImage fileUri={photo.fileUri} style={size} />
-          </View>
-        )}
-        loop={false}
-        overscrollEnabled={false}
-        scrollEnabled={photos.length > 1}
-        renderWindowSize={MOUNTED_PHOTO_COUNT}
-        itemSize={size.width}
-        onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={setIndex}
-        style={size}
-      />
+    <>
+      {/* A Touchable would dim at the start of every swipe. */}
+      <Pressable
+        role="button"
+        aria-label={photoViewerStrings.formatPhotoLabel(index, photos.length)}
+        accessibilityHint={photoViewerStrings.openHint}
+        onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
+      >
+        <Carousel
+          data={photos}
+          keyExtractor={(photo) => photo.id}
+          renderItem={({ item: photo }) => (
+            <View>
+              <StoredImage fileUri={photo.fileUri} style={size} />
+            </View>
+          )}
+          loop={false}
+          overscrollEnabled={false}
+          scrollEnabled={photos.length > 1}
+          renderWindowSize={MOUNTED_PHOTO_COUNT}
+          itemSize={size.width}
+          onConfigurePanGesture={configurePanGesture}
+          onSnapToItem={setIndex}
+          style={size}
+        />
+      </Pressable>
       <PhotoCounter index={index} count={photos.length} style={styles.counter} />
-    </Pressable>
+    </>
   );
 }
 
