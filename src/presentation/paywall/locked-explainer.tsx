@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CookbooksIllustration } from './cookbooks-illustration';
 import { MealPlanIllustration } from './meal-plan-illustration';
-import { PendingBanner } from './pending-banner';
+import { useIsAwaitingApproval } from './use-is-awaiting-approval';
 
 const DISC_DIAMETER = 212;
 const MIN_ILLUSTRATION_SCALE = 0.45;
@@ -29,6 +29,7 @@ function useIllustrationScale(): number {
 export function LockedExplainer({ feature }: { feature: keyof typeof lockedFeatureStrings }): ReactNode {
   const styles = useStyles();
   const { openPaywall, startRestore } = useEntitlementGate();
+  const isAwaitingApproval = useIsAwaitingApproval();
   const scale = useIllustrationScale();
   const { title, message } = lockedFeatureStrings[feature];
 
@@ -36,7 +37,6 @@ export function LockedExplainer({ feature }: { feature: keyof typeof lockedFeatu
     <ScreenBody
       footer={
         <View style={styles.column}>
-          <PendingBanner />
           <Button label={purchaseStrings.unlock} onPress={openPaywall} />
           <Button variant="text" isCompact label={purchaseStrings.restore} onPress={startRestore} />
         </View>
@@ -49,16 +49,16 @@ export function LockedExplainer({ feature }: { feature: keyof typeof lockedFeatu
           </View>
         </View>
         <View style={styles.badge}>
-          <Icon name="lock-closed" size={13} color="primary" />
+          <Icon name={isAwaitingApproval ? 'hourglass' : 'lock-closed'} size={13} color="primary" />
           <AppText variant="captionStrong" color="primary">
-            {purchaseStrings.packName}
+            {isAwaitingApproval ? purchaseStrings.pendingTitle : purchaseStrings.packName}
           </AppText>
         </View>
         <AppText role="heading" variant="stateTitle" isCentered>
           {title}
         </AppText>
         <AppText variant="callout" color="textSecondary" isCentered>
-          {message}
+          {isAwaitingApproval ? purchaseStrings.pendingMessage : message}
         </AppText>
         <AppText variant="calloutStrong" isCentered>
           {purchaseStrings.payOnce}

@@ -5,13 +5,14 @@ import { commonStrings } from '@presentation/strings/common';
 import { describeFailure } from '@presentation/strings/failures';
 import { purchaseStrings } from '@presentation/strings/purchases';
 import type { ReactNode } from 'react';
-import { PendingBanner } from './pending-banner';
 import { StoreProgress } from './store-progress';
+import { useIsAwaitingApproval } from './use-is-awaiting-approval';
 import type { Paywall } from './use-paywall';
 
 /** Shows one message at most. The result of the user's latest request comes before that of the price. */
 export function PaywallBanner({ paywall }: { paywall: Paywall }): ReactNode {
   const { productResult, purchaseResult, restoreResult } = paywall;
+  const isAwaitingApproval = useIsAwaitingApproval();
   if (paywall.isPurchasing || paywall.isRestoring) return null;
   if (hasOutcome(restoreResult, 'notOwned')) {
     return <Banner icon="receipt-outline" message={purchaseStrings.nothingToRestoreBanner} />;
@@ -24,7 +25,7 @@ export function PaywallBanner({ paywall }: { paywall: Paywall }): ReactNode {
   if (paywall.isOwned) {
     return <Banner tone="primary" icon="receipt-outline" message={purchaseStrings.alreadyOwned} />;
   }
-  return <PendingBanner />;
+  return isAwaitingApproval && <Banner icon="hourglass-outline" message={purchaseStrings.pendingMessage} />;
 }
 
 export function PaywallMainAction({
