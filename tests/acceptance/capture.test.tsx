@@ -79,7 +79,9 @@ describe('web import', () => {
     device.faults.isFileSystemFull = true;
     await importUrl(PAGE_URL);
 
-    expect(screen.getByText('Not enough space; nothing was lost')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Not enough space; nothing was lost. Imported without its picture.'),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lemon Rice');
   });
 

@@ -32,8 +32,9 @@ interface WebImport {
 }
 
 function showImageFailure(failure: Failure): void {
-  if (failure.kind === 'storageFull') showToast(describeFailure(failure), 'danger');
-  else showToast(webImportStrings.imageMissing);
+  const { imageMissing } = webImportStrings;
+  if (failure.kind === 'storageFull') showToast(`${describeFailure(failure)}. ${imageMissing}.`, 'danger');
+  else showToast(imageMissing);
 }
 
 export function useWebImport({ navigation, route }: RootScreenProps<'WebImport'>): WebImport {
