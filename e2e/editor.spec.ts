@@ -73,8 +73,8 @@ test.describe('a new recipe', () => {
     await dragWithLongPress(page, getHandle('ingredient 3'), getHandle('ingredient 1'));
     await expect.poll(() => listRowTexts(page, 'Ingredient')).toEqual(['3 limes', '1 egg', '2 figs']);
 
-    await dragWithLongPress(page, getHandle('photo 2'), getHandle('photo 1'));
-    await expect.poll(() => getPhotoUrl('photo 1')).toBe(secondPhotoUrl);
+    await dragWithLongPress(page, getHandle('photo 2'), getHandle('cover photo'));
+    await expect.poll(() => getPhotoUrl('cover photo')).toBe(secondPhotoUrl);
   });
 
   test('shows each error beside its field and scrolls to it', async ({ app, page }) => {
@@ -153,6 +153,14 @@ test.describe('a new recipe', () => {
     await expect(page.getByText('A title can have up to 200 characters')).toBeVisible();
     await app.fillField('Title', title);
     await app.checkState('editor-long-title');
+  });
+
+  test('shows a paste of a thousand lines as plain text', async ({ app, page }) => {
+    await page.evaluate(() => navigator.clipboard.writeText('1 egg\n'.repeat(1000)));
+    await getField(page, 'Ingredient 1').press('ControlOrMeta+v');
+
+    await expect(getField(page, 'Ingredients, one per line')).toHaveValue('1 egg\n'.repeat(1000));
+    await app.checkState('editor-plain-text-rows');
   });
 
   test('keeps a row that is added to a long list in view', async ({ app, page }) => {

@@ -23,8 +23,8 @@ test('a recipe is transcribed beneath its source photos', async ({ app, page }) 
   await app.pressButton(/^Source photo 1 \/ 2/);
   const photo = page.getByRole('img', { name: 'Source photo 2 / 2' });
   await expect(photo).toBeInViewport();
-  const { width } = await photo.boundingBox();
-  await photo.dblclick({ delay: 40 });
+  const { x, y, width } = await photo.boundingBox();
+  await page.mouse.dblclick(x + 120, y + 120, { delay: 40 });
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(width * 1.5);
   await app.checkState('editor-source-photo-zoomed');
 

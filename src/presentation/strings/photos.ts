@@ -5,7 +5,7 @@ export const photoStrings = {
   add: 'Add',
   addPhotos: 'Add photos',
   cover: 'Cover',
-  formatPhotoLabel: (position: number): string => `Photo ${position}`,
+  formatPhotoLabel: (position: number): string => (position === 1 ? 'Cover photo' : `Photo ${position}`),
   adding: 'Adding photo',
   notAdded: 'Photo not added yet',
   formatUnreadable: (count: number): string =>

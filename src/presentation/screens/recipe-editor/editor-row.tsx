@@ -56,7 +56,7 @@ export function EditorRow({ field, rowKey, index, isLast, rowNumber, actions }: 
         {isNumbered && <StepNumber value={rowNumber} />}
         <Icon name="reorder-two-outline" size={20} color="textSecondary" />
       </ReorderHandle>
-      <View style={styles.content}>
+      <View style={[styles.content, isOnlyBlankRow && styles.blankContent]}>
         <RowInput
           rowKey={rowKey}
           text={text}
@@ -100,6 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
   stepHandle: { width: SIZES.row },
   numberedHandle: { gap: 2, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  blankContent: { paddingEnd: SPACING.md },
   input: {
     flexGrow: 1,
     flexShrink: 1,

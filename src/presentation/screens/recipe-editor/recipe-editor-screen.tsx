@@ -11,7 +11,7 @@ import { describeFailure } from '@presentation/strings/failures';
 import { SPACING } from '@presentation/theme/tokens';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useKeyboardState, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { ImageFailures } from '../photo-import/image-failures';
 import { createDraftView, EditorContext, useDraftState } from './editor-context';
@@ -31,6 +31,10 @@ interface EditorHeaderProps {
 function EditorHeader({ saveFailure, onSave }: EditorHeaderProps): ReactNode {
   const isNewRecipe = useDraftState(({ draft }) => draft.baseUpdatedAt === null);
   const queuedImages = useDraftState((state) => state.queuedImages);
+  const hasSourcePhoto = useDraftState(({ draft }) => draft.photos.some((photo) => photo.isSource));
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // A banner, a source photo and the keyboard together would leave no room for the focused row.
+  const failureStyle = hasSourcePhoto && isKeyboardVisible ? styles.hidden : styles.failure;
   return (
     <>
       <BarHeader
@@ -40,9 +44,9 @@ function EditorHeader({ saveFailure, onSave }: EditorHeaderProps): ReactNode {
         <Button isCompact label={commonStrings.save} onPress={onSave} />
       </BarHeader>
       {saveFailure === null || countImages(queuedImages, 'storageFull') > 0 ? (
-        <ImageFailures queuedImages={queuedImages} style={styles.failure} />
+        <ImageFailures queuedImages={queuedImages} style={failureStyle} />
       ) : (
-        <View style={styles.failure}>
+        <View style={failureStyle}>
           <Banner tone="error" message={describeFailure(saveFailure)} />
         </View>
       )}
@@ -77,5 +81,6 @@ export function RecipeEditorScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   failure: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
 });

@@ -67,6 +67,7 @@ export function RowInput({ rowKey, text, actions, ...inputProps }: RowInputProps
       multiline
       scrollEnabled={false}
       submitBehavior="submit"
+      enterKeyHint="next"
       {...inputProps}
     />
   );

@@ -81,9 +81,9 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZES.touchTarget,
     textAlign: 'center',
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     borderRadius: RADII.control,
   },
-  focused: { borderColor: colors.primary },
+  focused: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   invalid: { borderColor: colors.error },
 }));

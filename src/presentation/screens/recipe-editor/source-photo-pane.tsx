@@ -13,16 +13,23 @@ import { useDraftState, useEditor } from './editor-context';
 import { PhotoLabel } from './photo-label';
 import { ZoomableSourcePhoto } from './zoomable-source-photo';
 
-/** The height of the status bar, the header and the keyboard. The photo and the form share the rest. */
-const RESERVED_HEIGHT = 360;
+/** The status bar and the keyboard. */
+const SYSTEM_UI_HEIGHT = 300;
+const HEADER_HEIGHT = 64;
 const MIN_PANE_HEIGHT = 120;
+
+/** The photo takes half the room above the keyboard, and less where large text makes the rows taller. */
+function getPaneHeight(windowHeight: number, fontScale: number): number {
+  const freeHeight = windowHeight - SYSTEM_UI_HEIGHT - HEADER_HEIGHT;
+  return Math.max(MIN_PANE_HEIGHT, Math.round(freeHeight / (1 + Math.max(1, fontScale))));
+}
 
 /** Keeps the source photos above the form, outside its scroll view. Renders nothing without any. */
 export function SourcePhotoPane(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { scrollRef } = useEditor();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const photos = useDraftState(({ draft }) => draft.photos).filter((photo) => photo.isSource);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -44,10 +51,6 @@ export function SourcePhotoPane(): ReactNode {
   }
 
   const label = sourcePhotoStrings.formatPosition(index + 1, photos.length);
-  const viewportSize = {
-    width: Math.min(width, SIZES.contentMaxWidth),
-    height: Math.max(MIN_PANE_HEIGHT, Math.round((height - RESERVED_HEIGHT) / 2)),
-  };
   const stepPhoto = (offset: number): void =>
     setSelectedIndex((index + offset + photos.length) % photos.length);
 
@@ -60,13 +63,13 @@ export function SourcePhotoPane(): ReactNode {
     <View
       // Expanding pushes the form down, and with it the focused row.
       onLayout={() => scrollRef.current?.assureFocusedInputVisible()}
-      style={[styles.pane, { height: viewportSize.height }]}
+      style={[styles.pane, { height: getPaneHeight(height, fontScale) }]}
     >
       <ZoomableSourcePhoto
         key={photo.id}
         photo={photo}
         label={label}
-        viewportSize={viewportSize}
+        width={Math.min(width, SIZES.contentMaxWidth)}
         onSwipe={stepPhoto}
       />
       <View pointerEvents="box-none" style={styles.controls}>

@@ -1,10 +1,9 @@
-import type { ImageSize } from '@domain/photos/image-encoder';
 import type { Photo } from '@domain/photos/photo';
 import { StoredImage } from '@presentation/components/media/stored-image';
 import { SIZES } from '@presentation/theme/tokens';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 /** A double tap zooms to this scale. The full-screen viewer goes further. */
 const MAX_SCALE = 3;
@@ -12,21 +11,14 @@ const MAX_SCALE = 3;
 interface ZoomableSourcePhotoProps {
   photo: Photo;
   label: string;
-  viewportSize: ImageSize;
+  width: number;
   onSwipe: (offset: 1 | -1) => void;
 }
 
-/** A landscape photo is shown whole. A portrait page would then be illegible, so it fills the width and pans. */
-export function ZoomableSourcePhoto({
-  photo,
-  label,
-  viewportSize,
-  onSwipe,
-}: ZoomableSourcePhotoProps): ReactNode {
+/** A whole page would be illegible in the pane, so the photo fills the width and pans, starting at its top. */
+export function ZoomableSourcePhoto({ photo, label, width, onSwipe }: ZoomableSourcePhotoProps): ReactNode {
   const zoomRef = useRef<ResumableZoomRefType>(null);
-  const isLandscape = photo.width > photo.height;
-  const maxHeight = isLandscape ? viewportSize.height : Infinity;
-  const size = fitContainer(photo.width / photo.height, { ...viewportSize, height: maxHeight });
+  const size = { width, height: (width * photo.height) / photo.width };
 
   function panToTop(): void {
     zoomRef.current?.setTransformState({ scale: 1, translateX: 0, translateY: size.height / 2 }, false);
@@ -42,7 +34,7 @@ export function ZoomableSourcePhoto({
       }}
     >
       {/* The pan is clamped to the sizes that ResumableZoom measures in the same layout pass. */}
-      <View onLayout={() => requestAnimationFrame(panToTop)} style={!isLandscape && styles.page}>
+      <View onLayout={() => requestAnimationFrame(panToTop)} style={styles.page}>
         <StoredImage
           fileUri={photo.fileUri}
           accessible

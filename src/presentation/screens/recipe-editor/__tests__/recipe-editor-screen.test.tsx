@@ -101,7 +101,7 @@ test('an untouched editor closes without a question', async () => {
 
 test('leaving with changes asks first, and discarding them keeps the saved recipe', async () => {
   const { recipe, getStoredRecipe } = await openSavedRecipe();
-  await pressButton('Remove photo 1');
+  await pressButton('Remove cover photo');
 
   await pressButton('Close');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
