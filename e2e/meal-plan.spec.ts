@@ -16,13 +16,13 @@ test('a planned week is kept after a reload', async ({ app, page }) => {
   await app.checkState('meal-plan-empty');
 
   for (const [day, titles] of Object.entries({
-    'Monday, Jan 4': ['Tomato Basil Spaghetti'],
-    'Tuesday, Jan 5': ['Miso Ramen'],
-    'Thursday, Jan 7': ['Shakshuka'],
-    'today, Friday, Jan 8': ['Margherita Pizza', 'Greek Salad'],
-    'Sunday, Jan 10': ['Pumpkin Soup'],
+    'Mon 4': ['Tomato Basil Spaghetti'],
+    'Tue 5': ['Miso Ramen'],
+    'Thu 7': ['Shakshuka'],
+    'today, Fri 8': ['Margherita Pizza', 'Greek Salad'],
+    'Sun 10': ['Pumpkin Soup'],
   })) {
-    await app.pressButton(`Plan ${day}`);
+    await app.pressButton(`Plan ${day}, Nothing planned`);
     await pickRecipes(app, page, titles);
   }
   await page.reload();
@@ -40,8 +40,9 @@ test('a planned week is kept after a reload', async ({ app, page }) => {
 
   await app.pressButton('Miso Ramen, Tuesday, Jan 5');
   await app.pressButton('Add to meal plan');
+  await expect(page.getByRole('alert')).toBeHidden();
   await app.checkState('meal-plan-add-recipe');
-  await app.pressButton(/^Tomorrow/);
+  await app.pressButton(/^Sat 9, Tomorrow/);
   await expect(page.getByText('Planned for Saturday, Jan 9')).toBeVisible();
 });
 
@@ -55,7 +56,7 @@ test('the week shows a skeleton, and then the longest title fits', async ({ app,
   await app.checkState('meal-plan-loading');
   await app.runDevAction('Clear all faults');
 
-  await app.pressButton('Plan Monday, Jan 4');
+  await app.pressButton('Plan Mon 4, Nothing planned');
   await app.checkState('meal-plan-picker');
   await pickRecipes(app, page, ['Toast', '麻婆豆腐', 'Great-Aunt Wilhelmina']);
 

@@ -131,6 +131,14 @@ describe('a cookbook', () => {
     expect(device.listDocumentFiles()).toContain(coverPhotoUri);
   });
 
+  it('opens the PDF export with its own cover page', async () => {
+    await renderCookbook();
+
+    await pressButton('Export PDF');
+
+    expect(screen.getByRole('img', { name: /Weeknights/ })).toBeVisible();
+  });
+
   it('loses a recipe that is unchecked on the recipe screen', async () => {
     const { context } = await renderLibrary();
     await pressButton('Dal');

@@ -31,6 +31,11 @@ function formatDay(date: LocalDate): string {
   return dayjs(date).format('dddd, MMM D');
 }
 
+/** The visible text of a day badge, which an accessible name must include for voice control. */
+function formatBadgeText(date: LocalDate): string {
+  return dayjs(date).format('ddd D');
+}
+
 function formatRelativeDay(date: LocalDate, today: LocalDate): string {
   if (date === today) return 'Today';
   return date === addDays(today, 1) ? 'Tomorrow' : formatDay(date);
@@ -54,8 +59,11 @@ export const mealPlanStrings = {
   formatMealCount: (count: number): string => (count === 0 ? NOTHING_PLANNED : formatCount(count, 'recipe')),
   formatWeekday: (date: LocalDate): string => dayjs(date).format('ddd'),
   formatDayOfMonth: (date: LocalDate): string => dayjs(date).format('D'),
-  formatPlanDay: (date: LocalDate, isToday = false): string =>
-    `Plan ${isToday ? 'today, ' : ''}${formatDay(date)}`,
+  formatDay,
+  formatBadgeText,
+  formatPickerTitle: (date: LocalDate): string => `Plan ${formatDay(date)}`,
+  formatPlanLabel: (date: LocalDate, isToday: boolean): string =>
+    `Plan ${isToday ? 'today, ' : ''}${formatBadgeText(date)}`,
   formatMealLabel: (title: string, date: LocalDate): string => `${title}, ${formatDay(date)}`,
   formatRemoveLabel: (title: string, date: LocalDate): string => `Remove ${title} from ${formatDay(date)}`,
   formatPlanned: (count: number, date: LocalDate): string =>

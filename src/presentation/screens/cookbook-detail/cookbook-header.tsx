@@ -6,7 +6,6 @@ import { AppText } from '@presentation/components/text/app-text';
 import { CookbookCover } from '@presentation/screens/cookbooks/cookbook-cover';
 import { cookbookDetailStrings, cookbookStrings, coverStrings } from '@presentation/strings/cookbooks';
 import { RADII, SPACING } from '@presentation/theme/tokens';
-import { SCREEN_TITLE_MAX_FONT_SCALE } from '@presentation/theme/typography';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,19 +19,23 @@ interface CookbookHeaderProps {
 export function CookbookHeader({ cookbook, onChangeCover, onAddRecipes }: CookbookHeaderProps): ReactNode {
   const navigation = useNavigation();
   const hasRecipes = cookbook.recipeCount > 0;
+  // On a small phone, a blank cover would push the empty state's button below the fold.
+  const isCoverShown = hasRecipes || cookbook.coverPhotoUri !== null;
   return (
     <View style={styles.header}>
+      {isCoverShown && (
+        <View>
+          <CookbookCover cookbook={cookbook} iconSize={56} isLarge style={styles.cover} />
+          <IconButton
+            icon="image-outline"
+            label={coverStrings.changeCover}
+            onPress={onChangeCover}
+            style={styles.coverButton}
+          />
+        </View>
+      )}
       <View>
-        <CookbookCover cookbook={cookbook} iconSize={56} isLarge style={styles.cover} />
-        <IconButton
-          icon="image-outline"
-          label={coverStrings.changeCover}
-          onPress={onChangeCover}
-          style={styles.coverButton}
-        />
-      </View>
-      <View>
-        <AppText role="heading" variant="recipeTitle" maxFontSizeMultiplier={SCREEN_TITLE_MAX_FONT_SCALE}>
+        <AppText role="heading" variant="recipeTitle">
           {cookbook.name}
         </AppText>
         {hasRecipes && (

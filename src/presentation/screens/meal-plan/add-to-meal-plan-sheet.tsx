@@ -1,7 +1,8 @@
 import { planRecipes } from '@application/meal-plan/edit-meal-plan';
 import { addDays, DAYS_PER_WEEK, type LocalDate } from '@domain/meal-plan/local-date';
+import { Touchable } from '@presentation/components/buttons/touchable';
 import { showResultToast } from '@presentation/components/feedback/toast';
-import { ListRow } from '@presentation/components/lists/list-row';
+import { formatRowLabel, RowContent } from '@presentation/components/lists/row-content';
 import { RowGroup } from '@presentation/components/lists/row-group';
 import { Icon } from '@presentation/components/media/icon';
 import { Sheet } from '@presentation/components/sheets/sheet';
@@ -26,18 +27,22 @@ interface DayRowProps {
 function DayRow({ day: { date, meals }, today, onSelect }: DayRowProps): ReactNode {
   // Repeats are allowed, so a double tap would plan the recipe twice.
   const { runAction } = useExclusiveAction(() => onSelect(date));
+  const texts = {
+    title: mealPlanStrings.formatRelativeDay(date, today),
+    subtitle: mealPlanStrings.formatDaySummary(meals.map((meal) => meal.recipe.title)),
+  };
+  const badge = (
+    <View style={styles.badge}>
+      <DayBadge date={date} isToday={date === today} />
+    </View>
+  );
   return (
-    <ListRow
-      leading={
-        <View style={styles.badge}>
-          <DayBadge date={date} isToday={date === today} />
-        </View>
-      }
-      title={mealPlanStrings.formatRelativeDay(date, today)}
-      subtitle={mealPlanStrings.formatDaySummary(meals.map((meal) => meal.recipe.title))}
-      trailing={<Icon name="add" color="primary" />}
+    <Touchable
+      aria-label={`${mealPlanStrings.formatBadgeText(date)}, ${formatRowLabel(texts)}`}
       onPress={runAction}
-    />
+    >
+      <RowContent {...texts} leading={badge} trailing={<Icon name="add" color="primary" />} />
+    </Touchable>
   );
 }
 

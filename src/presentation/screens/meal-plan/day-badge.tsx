@@ -3,27 +3,29 @@ import { AppText } from '@presentation/components/text/app-text';
 import { mealPlanStrings } from '@presentation/strings/meal-plan';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SPACING } from '@presentation/theme/tokens';
+import { MAX_FONT_SCALE } from '@presentation/theme/typography';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-export const DAY_BADGE_SIZE = { width: 50, minHeight: 56 };
+export const DAY_BADGE_SIZE = { width: 50, minHeight: 54 };
 
-/** The largest scale at which "Wed" fits the fixed width. */
-const BADGE_MAX_FONT_SCALE = 1.4;
+/** The width of "Wed" with a margin. All badges grow by it, so that they stay aligned in large text. */
+const WEEKDAY_WIDTH = 34;
 
 /** Decorative: the control that holds it names the day. */
 export function DayBadge({ date, isToday }: { date: LocalDate; isToday: boolean }): ReactNode {
   const styles = useStyles();
-  const textProps = {
-    color: isToday ? 'onPrimary' : 'textPrimary',
-    maxFontSizeMultiplier: BADGE_MAX_FONT_SCALE,
-  } as const;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const color = isToday ? 'onPrimary' : 'textPrimary';
   return (
-    <View aria-hidden style={[styles.badge, isToday && styles.today]}>
-      <AppText variant="small" {...textProps}>
+    <View
+      aria-hidden
+      style={[styles.badge, isToday && styles.today, { minWidth: WEEKDAY_WIDTH * fontScale }]}
+    >
+      <AppText variant="small" color={color}>
         {mealPlanStrings.formatWeekday(date)}
       </AppText>
-      <AppText variant="barTitle" {...textProps}>
+      <AppText variant="barTitle" color={color}>
         {mealPlanStrings.formatDayOfMonth(date)}
       </AppText>
     </View>

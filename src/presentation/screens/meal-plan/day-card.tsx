@@ -25,8 +25,12 @@ export function DayCard({ day: { date, meals }, isToday, onAddRecipes }: DayCard
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isInline = meals.length > 0 && width / fontScale >= INLINE_LAYOUT_MIN_WIDTH;
-  const addLabel = mealPlanStrings.formatPlanDay(date, isToday);
   const mealCountText = mealPlanStrings.formatMealCount(meals.length);
+  const addButtonProps = {
+    'aria-label': `${mealPlanStrings.formatPlanLabel(date, isToday)}, ${mealCountText}`,
+    accessibilityHint: mealPlanStrings.formatDay(date),
+    onPress: onAddRecipes,
+  };
 
   const badge = <DayBadge date={date} isToday={isToday} />;
   const mealRows = meals.map((meal) => <PlannedMealRow key={meal.entryId} meal={meal} />);
@@ -43,7 +47,7 @@ export function DayCard({ day: { date, meals }, isToday, onAddRecipes }: DayCard
           {badge}
         </Touchable>
         <View style={styles.fill}>{mealRows}</View>
-        <Touchable aria-label={addLabel} onPress={onAddRecipes} style={styles.inlineAdd}>
+        <Touchable {...addButtonProps} style={styles.inlineAdd}>
           {addIcon}
         </Touchable>
       </Card>
@@ -51,12 +55,7 @@ export function DayCard({ day: { date, meals }, isToday, onAddRecipes }: DayCard
   }
   return (
     <Card isHighlighted={isToday}>
-      <Touchable
-        aria-label={addLabel}
-        accessibilityHint={mealCountText}
-        onPress={onAddRecipes}
-        style={styles.summary}
-      >
+      <Touchable {...addButtonProps} style={styles.summary}>
         {badge}
         <AppText variant="callout" color="textSecondary" style={styles.fill}>
           {mealCountText}

@@ -7,7 +7,6 @@ import { Thumbnail } from '@presentation/components/media/thumbnail';
 import { AppText } from '@presentation/components/text/app-text';
 import { useAppContext } from '@presentation/hooks/use-app-context';
 import { mealPlanStrings } from '@presentation/strings/meal-plan';
-import { SPACING } from '@presentation/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +44,7 @@ export function PlannedMealRow({ meal: { entryId, date, recipe } }: { meal: Plan
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  recipe: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: SPACING.xs },
+  recipe: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 3 },
   thumbnail: { width: 48, height: 48, borderRadius: 10 },
   title: { flex: 1 },
 });

@@ -18,7 +18,7 @@ async function renderMealPlanAt(localTime = '2027-01-08T23:00') {
 }
 
 async function planLemonRice(dayLabel: string) {
-  await pressButton(`Plan ${dayLabel}`);
+  await pressButton(`Plan ${dayLabel}, Nothing planned`);
   await pressControl('checkbox', 'Lemon Rice');
   await pressButton('Add 1 recipe');
 }
@@ -32,20 +32,20 @@ describe('the Meal Plan screen', () => {
     await renderMealPlanAt('2027-01-03T12:00');
 
     expect(listButtonLabels(/^Plan /)).toEqual([
-      'Plan Monday, Dec 28',
-      'Plan Tuesday, Dec 29',
-      'Plan Wednesday, Dec 30',
-      'Plan Thursday, Dec 31',
-      'Plan Friday, Jan 1',
-      'Plan Saturday, Jan 2',
-      'Plan today, Sunday, Jan 3',
+      'Plan Mon 28, Nothing planned',
+      'Plan Tue 29, Nothing planned',
+      'Plan Wed 30, Nothing planned',
+      'Plan Thu 31, Nothing planned',
+      'Plan Fri 1, Nothing planned',
+      'Plan Sat 2, Nothing planned',
+      'Plan today, Sun 3, Nothing planned',
     ]);
   });
 
   it('keeps an entry in its own week', async () => {
     await renderMealPlanAt();
     await pressButton('Next week');
-    await planLemonRice('Tuesday, Jan 12');
+    await planLemonRice('Tue 12');
 
     await pressButton('Back to this week');
     expect(listButtonLabels(/^Lemon Rice/)).toEqual([]);
@@ -56,8 +56,8 @@ describe('the Meal Plan screen', () => {
 
   it('removes one entry of a repeated recipe', async () => {
     await renderMealPlanAt();
-    await planLemonRice('Monday, Jan 4');
-    await planLemonRice('Sunday, Jan 10');
+    await planLemonRice('Mon 4');
+    await planLemonRice('Sun 10');
 
     await pressButton('Remove Lemon Rice from Monday, Jan 4');
 
@@ -66,7 +66,7 @@ describe('the Meal Plan screen', () => {
 
   it('opens the recipe of an entry', async () => {
     await renderMealPlanAt();
-    await planLemonRice('Monday, Jan 4');
+    await planLemonRice('Mon 4');
 
     await pressButton('Lemon Rice, Monday, Jan 4');
 
@@ -78,7 +78,7 @@ describe('the Meal Plan screen', () => {
 
     await advanceTime(10_000);
 
-    expect(listButtonLabels(/^Plan today/)).toEqual(['Plan today, Saturday, Jan 9']);
+    expect(listButtonLabels(/^Plan today/)).toEqual(['Plan today, Sat 9, Nothing planned']);
   });
 
   it('shows the new week when the app returns from the background after midnight', async () => {
@@ -91,7 +91,7 @@ describe('the Meal Plan screen', () => {
     await advanceTime();
 
     expect(screen.getByText('This week · Jan 11 – 17')).toBeVisible();
-    expect(listButtonLabels(/^Plan today/)).toEqual(['Plan today, Monday, Jan 11']);
+    expect(listButtonLabels(/^Plan today/)).toEqual(['Plan today, Mon 11, Nothing planned']);
   });
 });
 
