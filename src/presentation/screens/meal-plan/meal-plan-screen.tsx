@@ -80,7 +80,7 @@ function UnlockedMealPlanScreen(): ReactNode {
       )}
       {pickerDate !== null && (
         <RecipePickerSheet
-          title={mealPlanStrings.formatPlanDay(pickerDate)}
+          title={mealPlanStrings.formatPickerTitle(pickerDate)}
           onConfirm={(recipeIds) => addRecipes(pickerDate, recipeIds)}
           onClose={() => setPickerDate(null)}
         />
