@@ -26,7 +26,7 @@ function formatProgress({ phase, completedCount, totalCount }: PdfProgress): str
     reading: `Reading recipe ${count}`,
     measuring: `Laying out recipe ${count}`,
     photos: `Photo ${count}`,
-    rendering: 'Putting the pages together',
+    rendering: 'Making pages',
     ready: 'Ready',
   }[phase];
 }
@@ -34,8 +34,7 @@ function formatProgress({ phase, completedCount, totalCount }: PdfProgress): str
 export const pdfStrings = {
   title: 'Print / PDF',
   formatCoverLabel: (bookTitle: string) => `Cover of ${bookTitle}`,
-  formatSummary: (paperSize: PaperSize) =>
-    `A cover, contents and each recipe on a new ${PAPER_NAMES[paperSize]} page`,
+  formatSummary: (paperSize: PaperSize) => `${PAPER_NAMES[paperSize]} · each recipe on a new page`,
   recipes: 'Recipes',
   chooseRecipes: 'What to print',
   allRecipes: 'All recipes',
@@ -46,7 +45,7 @@ export const pdfStrings = {
   photos: 'Photos',
   withPhotos: 'With photos',
   withoutPhotos: 'Without photos',
-  withoutPhotosHint: 'A recipe you haven’t typed out still prints its source photos.',
+  withoutPhotosHint: 'Recipes that are only a photo still print in full.',
   longBookHint: 'Photos are smaller in a book this long. For sharper ones, print it as several cookbooks.',
   print: 'Print',
   share: 'Share PDF',

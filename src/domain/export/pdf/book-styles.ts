@@ -51,7 +51,7 @@ html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-tex
 body { font: 10.5pt/1.5 ${SERIF_FONTS}; color: ${colors.text}; overflow-wrap: anywhere; }
 img, svg { display: block; }
 img { object-fit: cover; }
-h1, h2 { font-weight: 400; line-height: 1.18; text-wrap: balance; }
+h1, h2 { font-weight: 400; line-height: 1.18; }
 h3, .running-head, .servings, .cover p { font: 600 8pt/1.5 ${SANS_FONTS}; text-transform: uppercase; letter-spacing: 0.16em; }
 nav, article { break-before: page; width: ${TEXT_WIDTH_FRACTION * 100}%; margin: 0 auto; }
 .unbroken, .full-page, header, nav a, footer { break-inside: avoid; }

@@ -6,7 +6,7 @@ import { StoredImage } from '@presentation/components/media/stored-image';
 import { bookLabels, pdfStrings } from '@presentation/strings/pdf';
 import { SHADOWS } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 export const COVER_PREVIEW_SIZE = { width: 208, height: 288 };
@@ -14,6 +14,10 @@ export const COVER_PREVIEW_SIZE = { width: 208, height: 288 };
 const SCALE = COVER_PREVIEW_SIZE.width / getPrintableSize(PAGE_LAYOUTS.letter).width;
 const ARCH_WIDTH = 128;
 const LOGO_SIZE = 80;
+
+/** In a lower window the preview shrinks, so that the options below it stay in view. */
+const FULL_SIZE_MIN_WINDOW_HEIGHT = 740;
+const COMPACT_SCALE = 0.6;
 
 interface CoverPreviewProps {
   title: string;
@@ -23,8 +27,15 @@ interface CoverPreviewProps {
 
 /** A miniature of the printed cover. It is a picture, so it ignores the theme and the text size. */
 export function CoverPreview({ title, recipeCount, coverFileUri }: CoverPreviewProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < FULL_SIZE_MIN_WINDOW_HEIGHT;
   return (
-    <View accessible role="img" aria-label={pdfStrings.formatCoverLabel(title)} style={styles.cover}>
+    <View
+      accessible
+      role="img"
+      aria-label={pdfStrings.formatCoverLabel(title)}
+      style={[styles.cover, isCompact && styles.compact]}
+    >
       <View style={styles.frame}>
         <View style={[styles.arch, styles.archOutline]}>
           {coverFileUri === null ? (
@@ -67,6 +78,10 @@ const styles = StyleSheet.create({
     borderRadius: 4,
     backgroundColor: BOOK_COLORS.cover,
     boxShadow: SHADOWS.floating,
+  },
+  compact: {
+    transform: [{ scale: COMPACT_SCALE }],
+    marginVertical: (COVER_PREVIEW_SIZE.height * (COMPACT_SCALE - 1)) / 2,
   },
   frame: { flex: 1, paddingTop: 20, borderWidth: 1, borderColor: BOOK_COLORS.coverAccent },
   arch: { borderTopLeftRadius: ARCH_WIDTH / 2, borderTopRightRadius: ARCH_WIDTH / 2 },
