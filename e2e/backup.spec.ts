@@ -163,18 +163,3 @@ test('exports reach the share sheet unless the disk is full', async ({ app, page
   await expect(page.getByText('Not enough space; nothing was lost')).toHaveCount(2);
   await app.checkState('backup-no-space');
 });
-
-test('a large export shows its progress and can be cancelled', async ({ app, page }) => {
-  test.slow();
-  await app.runDevAction('Load 10,000 generated recipes');
-  await openExportScreen(app);
-  await app.runDevAction('Pause file writes');
-  await app.pressButton('Export CSV');
-  await expect(page.getByText(/^Recipe [\d,]+ of 10,000$/)).toBeVisible();
-  await app.checkState('backup-export-progress');
-
-  await app.pressButton('Cancel');
-  await app.runDevAction('Clear all faults');
-
-  await expect(app.getControl('button', 'Export CSV')).toBeEnabled();
-});

@@ -10,7 +10,7 @@ import {
   renderApp,
 } from '@tests/support/render-app';
 import { seedCollection } from '@tests/support/seed-collection';
-import { listRecipeTitles, seedRecipe } from '@tests/support/seed-recipes';
+import { listRecipeTitles, seedRecipe, seedRecipes } from '@tests/support/seed-recipes';
 import { createTestContext } from '@tests/support/test-device';
 
 jest.mock('@noble/hashes/pbkdf2.js', () => jest.requireActual('@tests/support/native-pbkdf2'));
@@ -87,6 +87,20 @@ describe('export', () => {
       expect.stringContaining(',Lemon Rice,4,quick;dinner,'),
       expect.stringContaining(',Miso Soup,,,'),
     ]);
+  });
+
+  it('shows the progress of a large export, which can be cancelled', async () => {
+    const { device, context } = await createTestContext();
+    await seedRecipes(context, Array(500).fill({}));
+    await openExportScreen(device);
+    const resumeFileWrites = pauseFileWrites(device);
+    await pressButton('Export JSON');
+    expect(screen.getByText('Recipe 500 of 500')).toBeOnTheScreen();
+
+    await pressButton('Cancel');
+    await resumeFileWrites();
+
+    expect(device.dialogs.sharedFiles).toEqual([]);
   });
 });
 

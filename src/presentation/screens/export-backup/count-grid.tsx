@@ -8,7 +8,7 @@ import { RADII, SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-const CELL_MIN_WIDTH = 140;
+const CELL_MIN_WIDTH = 110;
 
 export const COUNT_ICONS: Record<keyof CollectionCounts, IconName> = {
   recipeCount: 'restaurant-outline',
@@ -45,6 +45,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.background,
   },
-  cell: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // The minimum width allows at most two columns.
+  cell: {
+    minWidth: '40%',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   label: { flexShrink: 1 },
 }));

@@ -10,8 +10,10 @@ import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { useEntitlementGate } from '@presentation/hooks/use-entitlement-gate';
 import { COUNT_NAMES } from '@presentation/strings/backup';
 import { restoreStrings } from '@presentation/strings/restore';
+import { SPACING } from '@presentation/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { COUNT_ICONS } from '../export-backup/count-grid';
 
 function describeOutcome({ added, skipped }: MergeReport): { title: string; message: string } {
@@ -35,20 +37,29 @@ export function ReportStep({ report }: { report: MergeReport }): ReactNode {
 
   return (
     <ScreenBody footer={<Button label={restoreStrings.openLibrary} onPress={openLibrary} />}>
-      <EmptyState icon="checkmark" {...outcome} />
-      <RowGroup>
-        {shownNames.map(([key, name]) => (
-          <RowContent
-            key={key}
-            icon={COUNT_ICONS[key]}
-            title={restoreStrings.formatAdded(added[key], name)}
-            value={skipped[key] > 0 ? restoreStrings.formatSkipped(skipped[key]) : undefined}
-          />
-        ))}
-      </RowGroup>
-      {hasLockedContent && (
-        <Banner tone="primary" icon="lock-closed-outline" message={restoreStrings.keptForLater} />
-      )}
+      <View style={styles.report}>
+        {/* The wrapper keeps EmptyState from growing away from the counts. */}
+        <View>
+          <EmptyState icon="checkmark" {...outcome} />
+        </View>
+        <RowGroup>
+          {shownNames.map(([key, name]) => (
+            <RowContent
+              key={key}
+              icon={COUNT_ICONS[key]}
+              title={restoreStrings.formatAdded(added[key], name)}
+              value={skipped[key] > 0 ? restoreStrings.formatSkipped(skipped[key]) : undefined}
+            />
+          ))}
+        </RowGroup>
+        {hasLockedContent && (
+          <Banner tone="primary" icon="lock-closed-outline" message={restoreStrings.keptForLater} />
+        )}
+      </View>
     </ScreenBody>
   );
 }
+
+const styles = StyleSheet.create({
+  report: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+});
