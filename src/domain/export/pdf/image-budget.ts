@@ -22,7 +22,7 @@ const SOURCE_PHOTO_WEIGHT = 4;
 /** The cover's weight grows with the book, so that it stays sharp. */
 const COVER_WEIGHT_FRACTION = 0.02;
 
-export interface ImageRequest {
+interface ImageRequest {
   fileUri: string;
   /** The image's share of the budget, relative to the other requests. */
   weight: number;
