@@ -23,9 +23,14 @@ test('a recipe is transcribed beneath its source photos', async ({ app, page }) 
   await app.pressButton(/^Source photo 1 \/ 2/);
   const photo = page.getByRole('img', { name: 'Source photo 2 / 2' });
   await expect(photo).toBeInViewport();
-  const { x, y, width } = await photo.boundingBox();
-  await page.mouse.dblclick(x + 120, y + 120, { delay: 40 });
-  await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(width * 1.5);
+  const { width, height } = page.viewportSize();
+  // A double tap has no effect until the new photo is measured.
+  await expect(async () => {
+    await page.mouse.dblclick(width / 3, height / 4, { delay: 40 });
+    await expect
+      .poll(async () => (await photo.boundingBox()).width, { timeout: 3000 })
+      .toBeGreaterThan(width * 1.5);
+  }).toPass();
   await app.checkState('editor-source-photo-zoomed');
 
   await app.pressButton('Hide source photo');

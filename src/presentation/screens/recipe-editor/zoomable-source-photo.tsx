@@ -15,13 +15,15 @@ interface ZoomableSourcePhotoProps {
   onSwipe: (offset: 1 | -1) => void;
 }
 
-/** A whole page would be illegible in the pane, so the photo fills the width and pans, starting at its top. */
+/** A whole page would be illegible in the pane, so the photo fills the width and pans. */
 export function ZoomableSourcePhoto({ photo, label, width, onSwipe }: ZoomableSourcePhotoProps): ReactNode {
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const size = { width, height: (width * photo.height) / photo.width };
 
-  function panToTop(): void {
-    zoomRef.current?.setTransformState({ scale: 1, translateX: 0, translateY: size.height / 2 }, false);
+  function panToStart(): void {
+    // A page is read from its top, while a card lies in the middle of a landscape photo.
+    const translateY = (photo.height > photo.width ? size.height : styles.page.paddingBottom) / 2;
+    zoomRef.current?.setTransformState({ scale: 1, translateX: 0, translateY }, false);
   }
 
   return (
@@ -34,7 +36,7 @@ export function ZoomableSourcePhoto({ photo, label, width, onSwipe }: ZoomableSo
       }}
     >
       {/* The pan is clamped to the sizes that ResumableZoom measures in the same layout pass. */}
-      <View onLayout={() => requestAnimationFrame(panToTop)} style={styles.page}>
+      <View onLayout={() => requestAnimationFrame(panToStart)} style={styles.page}>
         <StoredImage
           fileUri={photo.fileUri}
           accessible
