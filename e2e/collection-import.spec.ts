@@ -81,7 +81,7 @@ test('shows progress, asks before leaving, and resumes after Cancel or a full di
   await app.checkState('collection-import-progress');
   await app.pressButton('Back');
   await app.checkState('collection-import-leave');
-  await app.pressButton('Keep importing');
+  await app.pressButton('Stay here');
   await app.pressButton('Cancel');
   await app.runDevAction('Clear all faults');
   await expect(page.getByRole('heading', { name: 'Import stopped' })).toBeVisible();

@@ -126,13 +126,12 @@ export const collectionImportStrings = {
   formatImportLabel: (count: number): string =>
     count === 0 ? 'Import cookbooks and plans' : `Import ${formatRecipeCount(count)}`,
 
-  importingTitle: 'Adding your recipes',
+  importingTitle: 'Importing',
   formatImportDetail: (recipeNumber: number, totalCount: number): string =>
     `Recipe ${formatInteger(recipeNumber)} of ${formatInteger(totalCount)}`,
   leaveTitle: 'Stop importing?',
   leaveMessage: 'Any recipes already added will stay. Import the same file again to get the rest.',
   leaveConfirm: 'Stop and leave',
-  leaveCancel: 'Keep importing',
 
   formatAddedTitle: (count: number): string =>
     count === 0 ? 'No recipes added' : `${formatRecipeCount(count)} added`,

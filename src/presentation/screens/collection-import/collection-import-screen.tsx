@@ -3,8 +3,8 @@ import { BarHeader } from '@presentation/components/layout/bar-header';
 import { Screen } from '@presentation/components/layout/screen';
 import { collectionImportStrings as strings } from '@presentation/strings/collection-import';
 import type { ReactNode } from 'react';
+import { LeaveGuard } from '../export-backup/leave-guard';
 import { ChooseStep } from './choose-step';
-import { LeaveGuard } from './leave-guard';
 import { PreviewStep } from './preview-step';
 import { ReportStep } from './report-step';
 import { useCollectionImport } from './use-collection-import';
@@ -64,7 +64,14 @@ export function CollectionImportScreen(): ReactNode {
           onChooseFile={chooseFile}
         />
       )}
-      {importOperation.isRunning && <LeaveGuard />}
+      {importOperation.isRunning && (
+        <LeaveGuard
+          title={strings.leaveTitle}
+          message={strings.leaveMessage}
+          confirmLabel={strings.leaveConfirm}
+          onLeave={importOperation.cancelOperation}
+        />
+      )}
     </Screen>
   );
 }
