@@ -2,6 +2,7 @@ import type { TagFailure } from '../failure';
 import { failWith, succeedWith, type Result } from '../result';
 import { countCharacters } from '../text/character-count';
 import { collapseWhitespace, createNameKey } from '../text/normalize-text';
+import { removeUnstorableCharacters } from '../text/storable-text';
 
 export const TAG_NAME_MAX_LENGTH = 40;
 
@@ -10,7 +11,7 @@ export const TAG_SEPARATOR = /[,;，；、،؛]/;
 
 /** Returns the name as it is stored. Every tag name passes through here before it is stored. */
 export function validateTagName(text: string): Result<string, TagFailure> {
-  const name = collapseWhitespace(text).normalize('NFC');
+  const name = collapseWhitespace(removeUnstorableCharacters(text)).normalize('NFC');
   if (name === '') return failWith({ kind: 'tagNameEmpty' });
   if (TAG_SEPARATOR.test(name)) return failWith({ kind: 'tagNameHasSeparator' });
   if (countCharacters(name) > TAG_NAME_MAX_LENGTH) return failWith({ kind: 'tagNameTooLong' });
@@ -20,7 +21,7 @@ export function validateTagName(text: string): Result<string, TagFailure> {
 /** Splits `text` at each TAG_SEPARATOR and validates the names. Blank parts are skipped. */
 export function parseTagNames(text: string): Result<string[], TagFailure> {
   const names: string[] = [];
-  for (const part of text.split(TAG_SEPARATOR)) {
+  for (const part of removeUnstorableCharacters(text).split(TAG_SEPARATOR)) {
     if (part.trim() === '') continue;
     const result = validateTagName(part);
     if (result.status === 'failed') return result;
