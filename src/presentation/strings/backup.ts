@@ -60,7 +60,6 @@ export const backupStrings = {
   formatProgress: (progress: BackupProgress | null): string =>
     progress === null ? 'Getting ready' : PROGRESS_FORMATTERS[progress.phase](progress),
   stopAndLeave: 'Stop and leave',
-  stay: 'Stay here',
   ready: 'Your backup is ready to save',
   formatEncryptedSize: (byteCount: number): string => `Encrypted · ${formatByteCount(byteCount)}`,
   readyHint: 'Keep it somewhere other than this phone, such as a computer or a drive.',

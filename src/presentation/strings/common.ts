@@ -23,6 +23,8 @@ export const commonStrings = {
   delete: 'Delete',
   done: 'Done',
   loading: 'Loading',
+  lockedHint: 'Needs the Cookbook Pack',
   save: 'Save',
+  stay: 'Stay here',
   tryAgain: 'Try again',
 };

@@ -34,6 +34,7 @@ export const TEXT_STYLES = {
   stateTitle: { fontFamily: TITLE_EXTRA_BOLD, fontSize: 22, lineHeight: 30, letterSpacing: -0.2 },
   barTitle: { fontFamily: TITLE_BOLD, fontSize: 18, lineHeight: 24 },
   cardTitle: { fontFamily: TITLE_BOLD, fontSize: 17, lineHeight: 22 },
+  tileTitle: { fontFamily: TITLE_BOLD, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: REGULAR, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: SEMIBOLD, fontSize: 16, lineHeight: 22 },
   step: { fontFamily: REGULAR, fontSize: 16, lineHeight: 25 },

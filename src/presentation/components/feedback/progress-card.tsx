@@ -4,11 +4,13 @@ import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII } from '@presentation/theme/tokens';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../buttons/button';
 import { Card } from '../layout/card';
 import { RowContent } from '../lists/row-content';
 import type { IconName } from '../media/icon';
+
+const INLINE_CANCEL_MIN_WIDTH = 340;
 
 interface ProgressCardProps {
   icon: IconName;
@@ -23,6 +25,11 @@ interface ProgressCardProps {
 
 export function ProgressCard({ icon, title, detail, fraction, onCancel }: ProgressCardProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isCancelInline = width / fontScale >= INLINE_CANCEL_MIN_WIDTH;
+  const cancelButton = onCancel && (
+    <Button variant="text" isCompact label={commonStrings.cancel} onPress={onCancel} />
+  );
   const percent = Math.round(fraction * 100);
   // Android pauses timers, and with them the operation, once the screen turns off.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -34,9 +41,7 @@ export function ProgressCard({ icon, title, detail, fraction, onCancel }: Progre
         icon={icon}
         title={title}
         subtitle={detail}
-        trailing={
-          onCancel && <Button variant="text" isCompact label={commonStrings.cancel} onPress={onCancel} />
-        }
+        trailing={isCancelInline ? cancelButton : null}
       />
       <View
         accessible
@@ -49,6 +54,7 @@ export function ProgressCard({ icon, title, detail, fraction, onCancel }: Progre
       >
         <View style={[styles.bar, { width: `${percent}%` }]} />
       </View>
+      {!isCancelInline && cancelButton}
     </Card>
   );
 }

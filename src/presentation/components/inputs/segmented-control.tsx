@@ -1,17 +1,18 @@
 import { playSelectionHaptic } from '@presentation/haptics';
+import { commonStrings } from '@presentation/strings/common';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../buttons/touchable';
-import { Icon, type IconName } from '../media/icon';
+import { Icon } from '../media/icon';
 import { AppText } from '../text/app-text';
 
 const SEGMENT_INSET = 3;
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
-  options: readonly { value: Value; label: string; icon?: IconName }[];
+  options: readonly { value: Value; label: string; isLocked?: boolean }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }
@@ -40,11 +41,12 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             aria-label={option.label}
+            accessibilityHint={option.isLocked ? commonStrings.lockedHint : undefined}
             onPress={() => selectValue(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              {option.icon !== undefined && <Icon name={option.icon} size={13} color={color} />}
+              {option.isLocked && <Icon name="lock-closed" size={13} color={color} />}
               <AppText variant="calloutStrong" color={color}>
                 {option.label}
               </AppText>

@@ -7,7 +7,7 @@ import { AppText } from '../text/app-text';
 export function TileCaption({ title, caption }: { title: string; caption: string }): ReactNode {
   return (
     <View style={styles.texts}>
-      <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
+      <AppText variant="tileTitle" numberOfLines={2}>
         {title}
       </AppText>
       {caption !== '' && (
@@ -21,5 +21,4 @@ export function TileCaption({ title, caption }: { title: string; caption: string
 
 const styles = StyleSheet.create({
   texts: { gap: 1, paddingHorizontal: SPACING.md, paddingVertical: 10 },
-  title: { fontSize: 16, lineHeight: 21 },
 });

@@ -1,3 +1,4 @@
+import { commonStrings } from '@presentation/strings/common';
 import type { ReactNode } from 'react';
 import { Touchable } from '../buttons/touchable';
 import { Icon } from '../media/icon';
@@ -21,7 +22,12 @@ export function ListRow({
     <Icon name={isLocked ? 'lock-closed-outline' : 'chevron-forward'} size={18} color="textSecondary" />
   );
   return (
-    <Touchable aria-label={formatRowLabel(content)} disabled={isDisabled} onPress={() => onPress()}>
+    <Touchable
+      aria-label={formatRowLabel(content)}
+      accessibilityHint={isLocked ? commonStrings.lockedHint : undefined}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+    >
       <RowContent trailing={content.isDestructive ? null : indicator} {...content} />
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { hideMessage } from 'react-native-flash-message';
 import { useSheetStore, type SheetProps } from './sheet-store';
 
 /**
@@ -15,6 +16,7 @@ export function Sheet(props: SheetProps): ReactNode {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    hideMessage();
     return () => store.getState().hideSheet(id);
   }, [store, id]);
 

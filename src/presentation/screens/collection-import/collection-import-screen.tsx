@@ -3,7 +3,7 @@ import { BarHeader } from '@presentation/components/layout/bar-header';
 import { Screen } from '@presentation/components/layout/screen';
 import { collectionImportStrings as strings } from '@presentation/strings/collection-import';
 import type { ReactNode } from 'react';
-import { LeaveGuard } from '../export-backup/leave-guard';
+import { LeaveGuard } from '@presentation/components/sheets/leave-guard';
 import { ChooseStep } from './choose-step';
 import { PreviewStep } from './preview-step';
 import { ReportStep } from './report-step';

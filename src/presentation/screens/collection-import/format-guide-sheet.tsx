@@ -24,7 +24,7 @@ export function FormatGuideSheet({ format, onChooseFile, onClose }: FormatGuideS
         {steps.map((step, index) => (
           <View key={step} accessible style={styles.step}>
             <View style={styles.badge}>
-              <AppText variant="captionStrong" color="onPrimary">
+              <AppText variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.4}>
                 {index + 1}
               </AppText>
             </View>
@@ -42,10 +42,8 @@ export function FormatGuideSheet({ format, onChooseFile, onClose }: FormatGuideS
 const useStyles = createThemedStyles((colors) => ({
   step: { flexDirection: 'row', gap: SPACING.md, padding: 14 },
   badge: {
-    minWidth: 28,
-    minHeight: 28,
-    alignSelf: 'flex-start',
-    paddingHorizontal: 9,
+    width: 28,
+    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

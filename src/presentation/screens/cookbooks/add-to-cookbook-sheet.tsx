@@ -8,7 +8,7 @@ import { cookbookStrings } from '@presentation/strings/cookbooks';
 import { useState, type ReactNode } from 'react';
 import { CookbookOptions } from './cookbook-options';
 import { NewCookbookSheet } from './new-cookbook-sheet';
-import { useCookbookMemberships, useCookbooks } from './use-cookbooks';
+import { useCookbookMemberships, useCookbooks } from '@presentation/hooks/use-cookbooks';
 
 interface AddToCookbookSheetProps {
   recipeId: string;

@@ -13,7 +13,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { CookbookGrid } from './cookbook-grid';
 import { NewCookbookSheet } from './new-cookbook-sheet';
-import { useCookbooks } from './use-cookbooks';
+import { useCookbooks } from '@presentation/hooks/use-cookbooks';
 
 /** With this many cookbooks, the tile that creates one is below the fold of a phone. */
 const HEADER_BUTTON_MIN_COUNT = 6;

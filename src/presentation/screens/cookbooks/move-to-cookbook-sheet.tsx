@@ -10,7 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { CookbookOptions } from './cookbook-options';
 import { NewCookbookSheet } from './new-cookbook-sheet';
 import { OtherCookbooksSheet } from './other-cookbooks-sheet';
-import { useCookbookMemberships, useCookbooks } from './use-cookbooks';
+import { useCookbookMemberships, useCookbooks } from '@presentation/hooks/use-cookbooks';
 
 const OPERATIONS = {
   add: { write: addRecipesToCookbook, formatMessage: strings.formatAdded },

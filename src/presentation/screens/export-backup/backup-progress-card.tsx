@@ -4,7 +4,7 @@ import type { IconName } from '@presentation/components/media/icon';
 import type { LongOperation } from '@presentation/hooks/use-long-operation';
 import { backupStrings } from '@presentation/strings/backup';
 import type { ReactNode } from 'react';
-import { LeaveGuard } from './leave-guard';
+import { LeaveGuard } from '@presentation/components/sheets/leave-guard';
 
 interface BackupProgressCardProps {
   icon: IconName;

@@ -17,7 +17,7 @@ import { SPACING } from '@presentation/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountGrid } from './count-grid';
-import { LeaveGuard } from './leave-guard';
+import { LeaveGuard } from '@presentation/components/sheets/leave-guard';
 
 interface CreatedBackupCardProps {
   backup: CreatedBackup;

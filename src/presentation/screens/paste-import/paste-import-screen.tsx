@@ -7,7 +7,7 @@ import { TextField } from '@presentation/components/inputs/text-field';
 import { BarHeader } from '@presentation/components/layout/bar-header';
 import { Screen } from '@presentation/components/layout/screen';
 import { ScreenBody } from '@presentation/components/layout/screen-body';
-import { ConfirmSheet } from '@presentation/components/sheets/confirm-sheet';
+import { LeaveGuard } from '@presentation/components/sheets/leave-guard';
 import type { RootScreenProps } from '@presentation/navigation/routes';
 import { describeFailure } from '@presentation/strings/failures';
 import { pasteImportStrings } from '@presentation/strings/import';
@@ -79,14 +79,14 @@ export function PasteImportScreen({ navigation, route }: RootScreenProps<'PasteI
           )}
         </View>
       </ScreenBody>
-      {pasteImport.isConfirmingDiscard && (
-        <ConfirmSheet
+      {text.trim() !== '' && (
+        <LeaveGuard
           title={pasteImportStrings.discardTitle}
           message={pasteImportStrings.discardMessage}
           confirmLabel={pasteImportStrings.discard}
           cancelLabel={pasteImportStrings.keepEditing}
-          onConfirm={pasteImport.confirmDiscard}
-          onClose={pasteImport.cancelDiscard}
+          // Only the editor or the web import replaces this screen, and each receives its text.
+          allowsReplace
         />
       )}
     </Screen>

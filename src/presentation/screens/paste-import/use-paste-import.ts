@@ -7,7 +7,6 @@ import { useCloseWhenCovered } from '@presentation/capture/use-close-when-covere
 import { useDraftGuard } from '@presentation/capture/use-draft-guard';
 import { useAppContext } from '@presentation/hooks/use-app-context';
 import type { RootScreenProps } from '@presentation/navigation/routes';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 
 interface PasteImport {
@@ -16,9 +15,6 @@ interface PasteImport {
   changeText: (text: string) => void;
   appendClipboardText: () => Promise<void>;
   parseText: () => void;
-  isConfirmingDiscard: boolean;
-  confirmDiscard: () => void;
-  cancelDiscard: () => void;
 }
 
 export function usePasteImport({ navigation, route }: RootScreenProps<'PasteImport'>): PasteImport {
@@ -26,16 +22,10 @@ export function usePasteImport({ navigation, route }: RootScreenProps<'PasteImpo
   const { runWithoutDraft } = useDraftGuard();
   const [text, setText] = useState(route.params?.text ?? '');
   const [failure, setFailure] = useState<Failure | null>(null);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const sourceUrl = route.params?.sourceUrl;
   const hasText = text.trim() !== '';
 
   useCloseWhenCovered(!hasText && sourceUrl === undefined);
-  usePreventRemove(hasText, ({ data: { action } }) => {
-    // This screen is replaced only by the editor or the web import, which receive its text.
-    if (action.type === 'REPLACE') navigation.dispatch(action);
-    else setBlockedAction(action);
-  });
 
   function changeText(newText: string): void {
     if (isPastedTextTooLong(newText)) return setFailure({ kind: 'pastedTextTooLong' });
@@ -58,18 +48,11 @@ export function usePasteImport({ navigation, route }: RootScreenProps<'PasteImpo
     navigation.replace('RecipeEditor');
   }
 
-  function confirmDiscard(): void {
-    if (blockedAction !== null) navigation.dispatch(blockedAction);
-  }
-
   return {
     text,
     failure,
     changeText,
     appendClipboardText,
     parseText: () => (hasText ? runWithoutDraft(openEditor) : setFailure({ kind: 'pastedTextEmpty' })),
-    isConfirmingDiscard: blockedAction !== null,
-    confirmDiscard,
-    cancelDiscard: () => setBlockedAction(null),
   };
 }

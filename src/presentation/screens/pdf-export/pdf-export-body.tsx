@@ -12,7 +12,7 @@ import { bookLabels, pdfStrings } from '@presentation/strings/pdf';
 import { SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCookbooks } from '../cookbooks/use-cookbooks';
+import { useCookbooks } from '@presentation/hooks/use-cookbooks';
 import { BookPicker } from './book-picker';
 import { CoverPreview } from './cover-preview';
 import { PdfExportEmptyState } from './pdf-export-empty-state';

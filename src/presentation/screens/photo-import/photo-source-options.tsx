@@ -1,6 +1,6 @@
 import { persistDraft } from '@application/drafts/persist-draft';
 import { pickDraftPhotos } from '@application/drafts/pick-draft-photos';
-import { Banner } from '@presentation/components/feedback/banner';
+import { GalleryDeniedBanner } from '@presentation/components/feedback/gallery-denied-banner';
 import { showResultToast } from '@presentation/components/feedback/toast';
 import { ListRow } from '@presentation/components/lists/list-row';
 import { RowGroup } from '@presentation/components/lists/row-group';
@@ -9,7 +9,6 @@ import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 import { photoStrings } from '@presentation/strings/photos';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 interface PhotoSourceOptionsProps {
   isSource: boolean;
@@ -38,13 +37,7 @@ export function PhotoSourceOptions({ isSource, onChosen }: PhotoSourceOptionsPro
 
   return (
     <>
-      {isGalleryDenied && (
-        <Banner
-          icon="images-outline"
-          message={photoStrings.galleryDenied}
-          action={{ label: photoStrings.openSettings, onPress: () => void Linking.openSettings() }}
-        />
-      )}
+      {isGalleryDenied && <GalleryDeniedBanner />}
       <RowGroup>
         <ListRow
           icon="camera-outline"

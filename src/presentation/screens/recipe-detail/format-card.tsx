@@ -26,7 +26,7 @@ export function FormatCard({ format, isScalable }: FormatCardProps): ReactNode {
         options={UNIT_SYSTEMS.map((value) => ({
           value,
           label: unitSystemLabels[value],
-          icon: isUnlocked || value === 'original' ? undefined : 'lock-closed',
+          isLocked: !isUnlocked && value !== 'original',
         }))}
         selectedValue={format.unitSystem}
         onSelect={format.selectUnitSystem}

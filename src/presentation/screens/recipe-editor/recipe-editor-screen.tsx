@@ -17,7 +17,7 @@ import { ImageFailures } from '../photo-import/image-failures';
 import { createDraftView, EditorContext, useDraftState } from './editor-context';
 import { EditorForm } from './editor-form';
 import { InvalidDraftContext } from './field-anchor';
-import { LeaveGuard } from './leave-guard';
+import { DiscardGuard } from './discard-guard';
 import { SourcePhotoPane } from './source-photo-pane';
 import { useDraftAutosave } from './use-draft-autosave';
 import { useRecipeEditor } from './use-recipe-editor';
@@ -50,7 +50,7 @@ function EditorHeader({ saveFailure, onSave }: EditorHeaderProps): ReactNode {
           <Banner tone="error" message={describeFailure(saveFailure)} />
         </View>
       )}
-      <LeaveGuard isNewRecipe={isNewRecipe} />
+      <DiscardGuard isNewRecipe={isNewRecipe} />
     </>
   );
 }

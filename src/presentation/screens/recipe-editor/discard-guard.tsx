@@ -7,7 +7,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 /** Asks before any navigation removes the editor with a dirty draft, and ends a clean draft silently. */
-export function LeaveGuard({ isNewRecipe }: { isNewRecipe: boolean }): ReactNode {
+export function DiscardGuard({ isNewRecipe }: { isNewRecipe: boolean }): ReactNode {
   const context = useAppContext();
   const navigation = useNavigation();
   const isDirty = useStore(context.stores.draft, ({ draft }) => draft?.isDirty === true);
