@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { AppDriver } from './app-fixture';
 
 /** Chooses `titles`, in order, in the open recipe picker, without confirming. */
-export async function selectRecipes(app: AppDriver, page: Page, titles: string[]) {
+async function selectRecipes(app: AppDriver, page: Page, titles: string[]) {
   for (const title of titles) {
     await page.getByRole('dialog').getByRole('searchbox').fill(title);
     await expect(

@@ -13,7 +13,7 @@ function shrinkSize(size: ImageSize, factor: number, roundEdge: (edge: number) =
   };
 }
 
-export function limitLongEdge(size: ImageSize, maxEdge: number): ImageSize {
+function limitLongEdge(size: ImageSize, maxEdge: number): ImageSize {
   return shrinkSize(size, maxEdge / Math.max(size.width, size.height), Math.round);
 }
 

@@ -6,7 +6,7 @@ export interface RecipeRecord extends Omit<Recipe, 'tags'> {
   tagNames: string[];
 }
 
-export interface PageRange {
+interface PageRange {
   offset: number;
   limit: number;
 }

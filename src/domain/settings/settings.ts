@@ -4,7 +4,7 @@ import type { RecipeSortOrder } from '../recipes/recipe-query';
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
-export type LibraryLayout = 'list' | 'grid';
+type LibraryLayout = 'list' | 'grid';
 
 export interface Settings {
   unitSystem: UnitSystem;

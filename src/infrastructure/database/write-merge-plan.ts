@@ -6,7 +6,7 @@ import { createNameKey } from '@domain/text/normalize-text';
 import { refreshTagText } from './recipe-search';
 import { runInBatches } from './run-in-batches';
 import { insertRows } from './sql';
-import { writeRecipes } from './write-recipes';
+import { toPhotoRow, writeRecipes } from './write-recipes';
 import { linkTagsByName, toTagRow } from './write-tags';
 
 async function insertRecipes(connection: SqlConnection, recipes: readonly Recipe[]): Promise<void> {
@@ -18,15 +18,7 @@ async function insertRecipes(connection: SqlConnection, recipes: readonly Recipe
 }
 
 function insertPhotos(connection: SqlConnection, photos: readonly PhotoRecord[]): Promise<void> {
-  const rows = photos.map((photo) => ({
-    id: photo.id,
-    recipe_id: photo.recipeId,
-    file_uri: photo.fileUri,
-    position: photo.position,
-    is_source: Number(photo.isSource),
-    width: photo.width,
-    height: photo.height,
-  }));
+  const rows = photos.map((photo) => toPhotoRow(photo, photo.recipeId, photo.position));
   return insertRows(connection, 'photos', rows);
 }
 

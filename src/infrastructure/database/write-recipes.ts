@@ -1,5 +1,6 @@
-import type { SqlConnection } from '@domain/device/sql-connection';
+import type { SqlConnection, SqlValue } from '@domain/device/sql-connection';
 import { createUrlKey } from '@domain/import/web-url';
+import type { Photo } from '@domain/photos/photo';
 import type { Recipe } from '@domain/recipes/recipe';
 import { createSearchText } from '@domain/text/normalize-text';
 import { IN_JSON_ARRAY, insertRows, upsertRows } from './sql';
@@ -60,22 +61,26 @@ async function writeIngredientRows(
   await insertRows(connection, 'ingredient_lines', rows);
 }
 
+export function toPhotoRow(photo: Photo, recipeId: string, position: number): Record<string, SqlValue> {
+  return {
+    id: photo.id,
+    recipe_id: recipeId,
+    file_uri: photo.fileUri,
+    position,
+    is_source: Number(photo.isSource),
+    width: photo.width,
+    height: photo.height,
+  };
+}
+
 /** Deleting a photo row clears the cookbook covers that use it, so retained photos update in place. */
 async function writePhotoRows(connection: SqlConnection, recipes: readonly UntaggedRecipe[]): Promise<void> {
   const rows = recipes.flatMap((recipe) =>
-    recipe.photos.map((photo, position) => ({
-      id: photo.id,
-      recipe_id: recipe.id,
-      file_uri: photo.fileUri,
-      position,
-      is_source: Number(photo.isSource),
-      width: photo.width,
-      height: photo.height,
-    })),
+    recipe.photos.map((photo, position) => toPhotoRow(photo, recipe.id, position)),
   );
   await connection.runAsync(
     `DELETE FROM photos WHERE recipe_id ${IN_JSON_ARRAY} AND id NOT ${IN_JSON_ARRAY}`,
-    [serializeIds(recipes), serializeIds(rows)],
+    [serializeIds(recipes), serializeIds(recipes.flatMap((recipe) => recipe.photos))],
   );
   await upsertRows(connection, 'photos', 'id', rows);
 }
