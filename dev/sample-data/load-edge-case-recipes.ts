@@ -1,7 +1,9 @@
 import type { AppContext } from '@application/app-context';
+import { storePhoto } from '@application/photos/store-photo';
+import type { Photo } from '@domain/photos/photo';
 import { createRecipeRecord } from '@domain/recipes/create-recipe-record';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { loadPictureUri, storeSamplePhoto } from './load-recipes';
+import { loadPictureUri } from './load-recipes';
 
 const LONGEST_TITLE =
   'Great-Aunt Wilhelmina’s Sunday Blueberry Pie with the Lattice Top, exactly as she baked it for every ' +
@@ -24,6 +26,12 @@ const EMPTY_RECIPE = {
   tagNames: [],
   photos: [],
 };
+
+async function storeSamplePhoto(context: AppContext, uri: string, isSource = false): Promise<Photo> {
+  const result = await storePhoto(context, uri, { isSource });
+  if (result.status === 'failed') throw new Error(`storePhoto failed with ${result.failure.kind} for ${uri}`);
+  return result.value;
+}
 
 async function cropToPortrait(uri: string): Promise<string> {
   const cropArea = { originX: 330, originY: 0, width: 540, height: 900 };

@@ -1,6 +1,6 @@
 import type { AppContext } from '@application/app-context';
-import { storePhoto } from '@application/photos/store-photo';
-import type { Photo } from '@domain/photos/photo';
+import { resolveFileUri } from '@application/photos/photo-files';
+import { createPhotoFileUri, getThumbnailFileUri, type Photo } from '@domain/photos/photo';
 import { createRecipeRecord } from '@domain/recipes/create-recipe-record';
 import type { RecipeRecord } from '@domain/recipes/recipe-repository';
 import dayjs from 'dayjs';
@@ -8,6 +8,8 @@ import { Asset } from 'expo-asset';
 import { generateRecipes } from './generate-recipes';
 import { PICTURES } from './pictures';
 import { SAMPLE_RECIPES, type PictureName, type SampleRecipe } from './sample-recipes';
+
+const PICTURE_SIZE = { width: 1200, height: 900 };
 
 /** Photos for all of a generated collection would take gigabytes. */
 const GENERATED_RECIPES_WITH_PHOTOS = 60;
@@ -17,10 +19,14 @@ export async function loadPictureUri(pictureName: PictureName): Promise<string> 
   return asset.localUri ?? asset.uri;
 }
 
-export async function storeSamplePhoto(context: AppContext, uri: string, isSource = false): Promise<Photo> {
-  const result = await storePhoto(context, uri, { isSource });
-  if (result.status === 'failed') throw new Error(`storePhoto failed with ${result.failure.kind} for ${uri}`);
-  return result.value;
+/** The pictures are small JPEGs without metadata, so each is copied and also serves as its own thumbnail. */
+async function copyPicture(context: AppContext, pictureName: PictureName): Promise<Photo> {
+  const sourceUri = await loadPictureUri(pictureName);
+  const id = context.random.createUuid();
+  const fileUri = createPhotoFileUri(id);
+  await context.fileSystem.copyFile(sourceUri, resolveFileUri(context, fileUri));
+  await context.fileSystem.copyFile(sourceUri, resolveFileUri(context, getThumbnailFileUri(fileUri)));
+  return { id, fileUri, isSource: false, ...PICTURE_SIZE };
 }
 
 /** The first of `samples` becomes the most recently added recipe. */
@@ -28,8 +34,7 @@ async function saveSamples(context: AppContext, samples: readonly SampleRecipe[]
   const records: RecipeRecord[] = [];
   for (const [index, sample] of samples.entries()) {
     const photos: Photo[] = [];
-    for (const name of sample.pictureNames)
-      photos.push(await storeSamplePhoto(context, await loadPictureUri(name)));
+    for (const name of sample.pictureNames) photos.push(await copyPicture(context, name));
     const createdAt = dayjs()
       .subtract(index + 1, 'hour')
       .toISOString();
