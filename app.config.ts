@@ -6,6 +6,7 @@ import { withMlKitRemoved } from './plugins/with-ml-kit-removed';
 import { withOptionalCamera } from './plugins/with-optional-camera';
 import { withShareExtensionName } from './plugins/with-share-extension-name';
 import { withShareReplayGuard } from './plugins/with-share-replay-guard';
+import { withUrlCacheDisabled } from './plugins/with-url-cache-disabled';
 
 const APPLICATION_ID = 'app.keepspoon';
 const MAX_SHARED_IMAGE_COUNT = 100;
@@ -124,6 +125,7 @@ const localPlugins = [
   withOptionalCamera,
   withShareExtensionName,
   withShareReplayGuard,
+  withUrlCacheDisabled,
 ];
 
 export default localPlugins.reduce((result, applyPlugin) => applyPlugin(result), config);

@@ -8,6 +8,7 @@ import type { ConfigPlugin, ModPlatform } from 'expo/config-plugins';
 import { withAndroidBackupDisabled } from '../with-android-backup-disabled';
 import { withShareExtensionName } from '../with-share-extension-name';
 import { withShareReplayGuard } from '../with-share-replay-guard';
+import { withUrlCacheDisabled } from '../with-url-cache-disabled';
 
 // `expo config --type introspect` skips mods that write files, so these run on a temporary project.
 let projectRoot: string;
@@ -71,4 +72,17 @@ it('changes only the display name of the share extension', async () => {
   await runPlugin(withShareExtensionName, 'ios');
 
   expect(readProjectFile(plistPath)).toBe(createPlist('Keepspoon'));
+});
+
+it('disables the URL cache once, before React Native is set up', async () => {
+  const delegatePath = 'ios/Keepspoon/AppDelegate.swift';
+  writeProjectFile(delegatePath, 'func application() {\n  let delegate = ReactNativeDelegate()\n}');
+
+  await runPlugin(withUrlCacheDisabled, 'ios');
+  await runPlugin(withUrlCacheDisabled, 'ios');
+
+  expect(readProjectFile(delegatePath).match(/diskCapacity: 0|ReactNativeDelegate/g)).toEqual([
+    'diskCapacity: 0',
+    'ReactNativeDelegate',
+  ]);
 });

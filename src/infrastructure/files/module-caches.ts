@@ -4,13 +4,14 @@ import { expoFileSystem } from './expo-file-system';
 const CACHE_DIRECTORY_NAMES = [
   'Camera',
   'DocumentPicker',
+  'http-cache',
   'ImageManipulator',
   'ImagePicker',
   'Print',
   'shared-images',
 ];
 
-/** Deletes the PDFs and the original images, location tags included, that native modules leave behind. */
+/** Deletes the downloads, PDFs and original images, location tags included, that native modules cache. */
 export async function deleteModuleCaches(): Promise<void> {
   const directoryUris = CACHE_DIRECTORY_NAMES.map((name) => `${expoFileSystem.cacheDirectoryUri}${name}/`);
   await Promise.all(directoryUris.map((uri) => expoFileSystem.deleteDirectory(uri)));

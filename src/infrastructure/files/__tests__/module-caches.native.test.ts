@@ -5,6 +5,7 @@ describe('deleteModuleCaches', () => {
   it.each([
     ['ImagePicker/original.jpg', false],
     ['Camera/shot.jpg', false],
+    ['http-cache/page.1', false],
     ['Print/book.pdf', false],
     ['ExponentAsset-font.ttf', true],
   ])('leaves %s in the cache: %s', async (path, isKept) => {
