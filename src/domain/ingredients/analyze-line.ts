@@ -10,12 +10,16 @@ import { hasListNumber, readAmounts, type Amount } from './read-amounts';
 import { skipForward, tokenizeText, type Token } from './tokenize';
 import { CLOSING_BRACKETS, CONTAINER_NOUNS, createWordSet, NUMBER_WORDS, QUALIFIERS } from './vocabulary';
 
-export interface AnalyzedLine {
+export interface MainAmountLine {
   rawText: string;
   tokens: Token[];
+  groups: AmountGroup[];
   /** The line's first amount, with the measures that restate it. */
   mainGroup: AmountGroup;
   position: 'leading' | 'trailing';
+}
+
+export interface AnalyzedLine extends MainAmountLine {
   /** True when `mainGroup` is the size of a container: "15 oz can pumpkin". */
   isContainerSize: boolean;
   /** The amounts that scaling and conversion rewrite, in line order. */
@@ -46,26 +50,36 @@ function isTrailingMeasure(tokens: Token[], { first, last }: AmountGroup, groupC
   return groupCount === 1 && !tokens.some(({ text }) => NUMBER_WORDS.has(text) || CONTAINER_NOUNS.has(text));
 }
 
-/** Finds the amounts of an ingredient line. Returns null when it has none, or when one is doubtful. */
-export function analyzeLine(rawText: string): AnalyzedLine | null {
+function findMainAmount(rawText: string): MainAmountLine | null {
   const tokens = tokenizeText(rawText);
   const groups = groupAmounts(tokens, readAmounts(tokens));
   const isLeading = groups[0] !== undefined && isLeadingAmount(tokens, groups[0].first);
   const mainGroup = isLeading ? groups[0] : groups.at(-1);
   if (!mainGroup || (!isLeading && !isTrailingMeasure(tokens, mainGroup, groups.length))) return null;
+  return { rawText, tokens, groups, mainGroup, position: isLeading ? 'leading' : 'trailing' };
+}
 
+function hasDoubtfulAmount(amounts: Amount[]): boolean {
+  return amounts.some((amount) => amount.isDoubtful);
+}
+
+function addScalableAmounts(line: MainAmountLine): AnalyzedLine | null {
+  const { tokens, groups, mainGroup, position } = line;
   const isContainerSize = precedesContainer(tokens, mainGroup.last);
   let scalableAmounts = isContainerSize ? [] : mainGroup.amounts;
-  if (isLeading && groups.length > 1)
-    scalableAmounts = scalableAmounts.concat(findFurtherAmounts(tokens, groups));
-  if (mainGroup.first.isDoubtful || scalableAmounts.some((amount) => amount.isDoubtful)) return null;
+  if (position === 'leading') scalableAmounts = scalableAmounts.concat(findFurtherAmounts(tokens, groups));
+  if (mainGroup.first.isDoubtful || hasDoubtfulAmount(scalableAmounts)) return null;
+  return { ...line, isContainerSize, scalableAmounts };
+}
 
-  return {
-    rawText,
-    tokens,
-    mainGroup,
-    position: isLeading ? 'leading' : 'trailing',
-    isContainerSize,
-    scalableAmounts,
-  };
+/** Finds the amounts of an ingredient line. Returns null when it has none, or when one is doubtful. */
+export function analyzeLine(rawText: string): AnalyzedLine | null {
+  const line = findMainAmount(rawText);
+  return line && addScalableAmounts(line);
+}
+
+/** Returns null exactly when analyzeLine does, but classifies the other amounts only if one is doubtful. */
+export function analyzeMainAmount(rawText: string): MainAmountLine | null {
+  const line = findMainAmount(rawText);
+  return line?.groups.some((group) => hasDoubtfulAmount(group.amounts)) ? addScalableAmounts(line) : line;
 }

@@ -1,5 +1,5 @@
-import { analyzeLine, type AnalyzedLine } from './analyze-line';
-import { parseSimpleLine } from './parse-simple-line';
+import { analyzeMainAmount, type MainAmountLine } from './analyze-line';
+import { isPlainText, parseSimpleLine } from './parse-simple-line';
 import type { ParsedIngredient } from './parsed-ingredient';
 import { skipBackward, skipForward } from './tokenize';
 import { APPROXIMATION_WORDS, CLOSING_BRACKETS, createWordSet, OPENING_BRACKETS } from './vocabulary';
@@ -8,7 +8,7 @@ const ITEM_PREFIXES = createWordSet(...CLOSING_BRACKETS, '. , : - x of');
 const ITEM_SUFFIXES = createWordSet(...OPENING_BRACKETS, ...APPROXIMATION_WORDS, '. , : - =');
 
 /** Returns the text after a leading amount, or before a trailing one. */
-function extractItem({ rawText, tokens, mainGroup, position }: AnalyzedLine): string {
+function extractItem({ rawText, tokens, mainGroup, position }: MainAmountLine): string {
   if (position === 'leading') {
     const firstToken = tokens[skipForward(tokens, mainGroup.last.endIndex, ITEM_PREFIXES)];
     return firstToken ? rawText.slice(firstToken.start).trim() : '';
@@ -22,7 +22,7 @@ export function parseIngredientLine(rawText: string): ParsedIngredient {
   const simpleIngredient = parseSimpleLine(rawText);
   if (simpleIngredient) return simpleIngredient;
 
-  const line = analyzeLine(rawText);
+  const line = isPlainText(rawText) ? null : analyzeMainAmount(rawText);
   if (!line) return { quantity: null, quantityMax: null, unit: null, item: rawText.trim(), parsed: false };
 
   const { min, max, unit } = line.mainGroup.first;

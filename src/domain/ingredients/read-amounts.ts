@@ -31,7 +31,7 @@ const MAX_COUNT_BEFORE_DIMENSION = 4;
 const MIN_SIZE_TO_COUNT_RATIO = 3;
 
 /** Units of length, proportion, temperature, time and grade, none of which scales. */
-const OTHER_UNITS = createWordSet(
+export const OTHER_UNITS = createWordSet(
   'inch inches in " \' cm cms mm centimeter centimeters centimetre centimetres',
   'millimeter millimeters millimetre millimetres foot ft',
   '% percent per proof count ct size times',

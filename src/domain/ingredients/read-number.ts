@@ -64,8 +64,9 @@ export function readNumber(tokens: Token[], index: number): NumberMatch | null {
   const fractionPart = Number.isInteger(value) ? readFractionPart(tokens, index + 1) : null;
   if (!fractionPart) return { value, start: token.start, end: token.end, endIndex: index + 1 };
   return {
-    ...fractionPart,
     value: fractionPart.value < 1 ? value + fractionPart.value : NaN,
     start: token.start,
+    end: fractionPart.end,
+    endIndex: fractionPart.endIndex,
   };
 }

@@ -10,7 +10,7 @@ interface UnitMatch {
 }
 
 const UNIT_PREFIXES = createWordSet(...MEASURE_ADJECTIVES, '-');
-const FLUID_WORDS = createWordSet('fl fld fluid');
+export const FLUID_WORDS = createWordSet('fl fld fluid');
 const ABBREVIATION_MARKS = createWordSet('. -');
 const FRENCH_SPOON_JOINERS = createWordSet('. a');
 const FRENCH_SPOON_WORDS = createWordSet('à s c soupe café cafe thé');

@@ -11,6 +11,7 @@ export interface Token {
 type CharacterClass = Token['kind'] | 'space' | 'scriptDigit';
 
 const SPACE_CODE = 0x20;
+const UPPER_A_CODE = 0x41;
 const LOWER_A_CODE = 0x61;
 const LOWER_Z_CODE = 0x7a;
 
@@ -98,11 +99,13 @@ export function tokenizeText(text: string): Token[] {
     let code = text.charCodeAt(end);
     while (code >= LOWER_A_CODE && code <= LOWER_Z_CODE) code = text.charCodeAt(++end);
 
-    // Most tokens are a lower-case ASCII word before a space, which needs no classification or folding.
-    if (code === SPACE_CODE || end === length) {
+    // Most tokens are a lower-case ASCII word, which needs no classification or folding.
+    if (end > start && (code < UPPER_A_CODE || end === length)) {
       const word = text.slice(start, end);
-      if (word !== '') tokens.push({ kind: 'word', text: word, rawText: word, start, end });
-      start = end + 1;
+      tokens.push({ kind: 'word', text: word, rawText: word, start, end });
+      start = code === SPACE_CODE ? end + 1 : end;
+    } else if (code === SPACE_CODE) {
+      start++;
     } else {
       const token = readToken(text, start);
       if (token) tokens.push(token);

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { analyzeLine } from '../analyze-line';
 import { convertTemperatures } from '../convert-temperatures';
 import { formatIngredientLine } from '../format-ingredient-line';
 import { isFlaggedLine } from '../heading';
@@ -91,17 +92,31 @@ describe('ingredient lines', () => {
   it('parses a simple line the same on the fast path and in the full analysis', () => {
     const simpleLine = fc
       .tuple(
-        fc.constantFrom('1', '40', '250', '2/3', '3/2', '1 1/2', '1 3/2'),
-        fc.constantFrom(...UNIT_BY_SPELLING.keys()),
-        fc.constantFrom('rye', 'of rye', 'can corn', 'each', 'per person', 'plus extra'),
+        fc.constantFrom('1 ', '40 ', '250', '2/3 ', '3/2 ', '11/2 ', '1 1/2 ', '1 3/2 ', '½ ', '1½ '),
+        fc.constantFrom('', 'large '),
+        fc.oneof(
+          fc.constantFrom(...UNIT_BY_SPELLING.keys()),
+          fc.constantFrom(...'eggs cloves can inch percent heaped fluid and of x th'.split(' ')),
+        ),
+        fc.constantFrom(' ', ' ', '. ', ', ', '-'),
+        fc.constantFrom('rye', 'Gruyère', 'of rye', 'ounces', 'can corn', 'each', 'per person', 'plus extra'),
         fc.string({ maxLength: 6 }),
       )
-      .map((parts) => parts.join(' '))
+      .map((parts) => parts.join(''))
       .filter((rawText) => parseSimpleLine(rawText) !== null);
     fc.assert(
       fc.property(simpleLine, (rawText) => {
         // A leading space keeps a line off the fast path.
         expect(parseSimpleLine(rawText)).toEqual(parseIngredientLine(` ${rawText}`));
+      }),
+      PARAMETERS,
+    );
+  });
+
+  it('flags exactly the lines that the full analysis rejects', () => {
+    fc.assert(
+      fc.property(arbitraryText, (rawText) => {
+        expect(parseIngredientLine(rawText).parsed).toBe(analyzeLine(rawText) !== null);
       }),
       PARAMETERS,
     );
