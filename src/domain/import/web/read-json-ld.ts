@@ -1,11 +1,11 @@
-import { parseJsonScripts } from './parse-json-scripts';
+import { parseJsonScript } from './parse-json-script';
 
 // Some template engines write the plus sign as a character reference.
 const JSON_LD_TYPE = /application\/ld(\+|&#?\w+;)json/i;
 
 /** Returns the parsed content of each JSON-LD script of `html`. */
 export function readJsonLd(html: string): unknown[] {
-  return parseJsonScripts(findJsonLdScripts(html));
+  return findJsonLdScripts(html).map(parseJsonScript);
 }
 
 /** Jumps from script to script, which is many times faster than tokenizing the whole page. */
