@@ -126,6 +126,7 @@ describe('extractWebRecipe with microdata', () => {
     ['a teaser before it', wrapItem('<b itemprop="name">Soup</b>') + wrapItem(ITEM_CONTENT)],
     ['properties after its end', wrapItem(ITEM_CONTENT) + ITEM_INGREDIENTS],
     ['a long story inside it', wrapItem('<p>Story.</p>'.repeat(1000) + ITEM_CONTENT)],
+    ['comments after its last property', wrapItem(ITEM_CONTENT + '<p>Comment.</p>'.repeat(1000))],
     [
       'JSON-LD that lacks the steps',
       createScript({ ...RECIPE, recipeInstructions: [] }) + wrapItem(ITEM_CONTENT),

@@ -12,11 +12,14 @@ const CHUNK_LENGTH = 4096;
 export function readMicrodata(html: string): SchemaNode[] {
   const recipes: SchemaNode[] = [];
   let parsedLength = 0;
+  let lastPropertyIndex: number | undefined;
   for (const match of html.matchAll(RECIPE_TYPE_ATTRIBUTE)) {
     if (match.index < parsedLength) continue;
+    lastPropertyIndex ??= [...html.matchAll(/itemprop/gi)].at(-1)?.index ?? 0;
     const { item, endIndex } = parseRecipeItem(
       html,
       Math.max(parsedLength, html.lastIndexOf('<', match.index)),
+      lastPropertyIndex,
     );
     recipes.push({ ...item, '@type': 'Recipe' });
     parsedLength = endIndex;
@@ -27,8 +30,13 @@ export function readMicrodata(html: string): SchemaNode[] {
 /**
  * Parses the element at `startIndex`. A surplus end tag can close it early, so an item that still
  * lacks ingredients or steps also takes the properties that follow it, up to the next Recipe.
+ * The element can be the whole body, so parsing also ends once the page's last property is closed.
  */
-function parseRecipeItem(html: string, startIndex: number): { item: SchemaNode; endIndex: number } {
+function parseRecipeItem(
+  html: string,
+  startIndex: number,
+  lastPropertyIndex: number,
+): { item: SchemaNode; endIndex: number } {
   const rootScope = createItemScope(0);
   const rootElement: OpenElement = { scope: rootScope };
   const openElements: OpenElement[] = [];
@@ -52,7 +60,9 @@ function parseRecipeItem(html: string, startIndex: number): { item: SchemaNode; 
       },
       onclosetag() {
         const element = openElements.pop();
-        element?.onClose?.(html, startIndex + parser.startIndex);
+        const endTagIndex = startIndex + parser.startIndex;
+        element?.onClose?.(html, endTagIndex);
+        if (endTagIndex > lastPropertyIndex && rootScope.openProperties.size === 0) stopParsing();
         if (element !== rootElement) return;
         isRootClosed = true;
         if (hasRecipeContent(rootScope)) stopParsing();
