@@ -23,6 +23,8 @@ const SERVINGS_WORD =
 const LABEL_WORD = /^(makes?|yields?|for|fur|ergibt|pour|para|per|voor|rende|rendimento|dosi)$/;
 const DIMENSION_WORD = /^(inch(es)?|[cm]m|x|by|")$/;
 const RANGE_WORD = /^([-~〜]|to|or|bis|a|tot)$/;
+/** "6/8 personnes" is a range. "1/2" and "2 3/4" are fractions. */
+const SLASH_RANGE = /(?<!\d ?)([2-9]|\d\d)\/(\d+) ?([a-z]*)/;
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const NUMBER_WORD = new RegExp(`\\b(?:${NUMBER_WORDS.join('|')})\\b`, 'g');
 
@@ -51,7 +53,10 @@ function tokenizeYield(text: string): Token[] {
     .replace(/\b(a )?half[ -](a )?dozen/, '1/2 dozen')
     .replace(/\ba dozen/, '1 dozen')
     .replace(NUMBER_WORD, (word) => String(NUMBER_WORDS.indexOf(word) + 1))
-    .replace(/(\d)(-?in\b| in\.)/g, '$1 inch');
+    .replace(/(\d)(-?in\b| in\.)/g, '$1 inch')
+    .replace(SLASH_RANGE, (match, lowerBound: string, upperBound: string, nextWord: string) =>
+      nextWord === '' || SERVINGS_WORD.test(nextWord) ? `${lowerBound}-${upperBound} ${nextWord}` : match,
+    );
   return tokenizeText(normalizedText);
 }
 

@@ -51,6 +51,16 @@ describe('parseServings', () => {
     },
   );
 
+  it.each([
+    ['Pour 6/8 personnes', 6],
+    ['Serves 4/6', 4],
+    ['10/12 people', 10],
+    ['2 3/4 servings', 2.75],
+    ['3/4 loaf', 0.75],
+  ])('tells a range from a fraction in %j', (text, expected) => {
+    expect(parseServings(text).servings).toBe(expected);
+  });
+
   it('returns null or a count within the limits for any value', () => {
     const property = fc.property(fc.oneof(fc.jsonValue(), fc.double(), fc.string()), (yieldValue) => {
       const { servings } = parseServings(yieldValue);
