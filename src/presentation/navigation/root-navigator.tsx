@@ -22,7 +22,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 // No screen is presented as a native modal, because that would cover sheets and toasts.
 export function RootNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // From iOS 26, a swipe anywhere goes back by default, which competes with paging and panning photos.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
       <Stack.Screen name="CookbookDetail" component={CookbookDetailScreen} />

@@ -19,11 +19,11 @@ export function ScreenBody({ footer, children }: ScreenBodyProps): ReactNode {
   const bottomPadding = { paddingBottom: bottomInset + SPACING.lg };
 
   return (
-    // The keyboard covers the bottom inset, so the offset takes that padding back.
+    // The view's layout is relative to Screen's column, which starts below the top inset, and the keyboard
+    // covers the bottom inset. `automaticOffset` can measure before a pushed screen is in the window.
     <KeyboardAvoidingView
       behavior="padding"
-      automaticOffset
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={insets.top - bottomInset}
       style={styles.container}
     >
       <ScrollView

@@ -1,5 +1,5 @@
 import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Button } from '../buttons/button';
 import type { AppTextInputProps } from '../inputs/app-text-input';
 import { TextField } from '../inputs/text-field';
@@ -31,9 +31,12 @@ function TextPromptForm({
 }: TextPromptFormProps): ReactNode {
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const submission = useExclusiveAction(async () => setErrorMessage(await onSubmit(text)));
+  // An autocorrection arrives with Return, before the next render.
+  const textRef = useRef(initialText);
+  const submission = useExclusiveAction(async () => setErrorMessage(await onSubmit(textRef.current)));
 
   function changeText(nextText: string): void {
+    textRef.current = nextText;
     setText(nextText);
     setErrorMessage(null);
   }

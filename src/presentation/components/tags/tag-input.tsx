@@ -67,7 +67,7 @@ export function TagInput({
             placeholder={tagInputStrings.label}
             value={pendingTagText}
             onChangeText={changeText}
-            onSubmitEditing={() => commitText(pendingTagText)}
+            onSubmitEditing={({ nativeEvent }) => commitText(nativeEvent.text)}
             onFocus={() => setHasBeenFocused(true)}
             submitBehavior={pendingTagText === '' ? 'blurAndSubmit' : 'submit'}
             enterKeyHint="done"

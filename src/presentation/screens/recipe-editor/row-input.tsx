@@ -1,7 +1,12 @@
 import { parseRowEdit } from '@domain/drafts/draft-rows';
 import { AppTextInput, type AppTextInputProps } from '@presentation/components/inputs/app-text-input';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { Platform, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import {
+  Platform,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  type TextInputSubmitEditingEvent,
+} from 'react-native';
 import type { RowActions } from './use-row-actions';
 
 /** Android reports a key after the change that it caused, so the Backspace that emptied a row is skipped. */
@@ -27,20 +32,21 @@ export function RowInput({ rowKey, text, actions, ...inputProps }: RowInputProps
     [actions, rowKey, text.length],
   );
 
-  function changeText(changedText: string): void {
-    const edit = parseRowEdit(text, changedText);
+  function changeText(changedText: string, previousText = text): void {
+    const edit = parseRowEdit(previousText, changedText);
     const isSplit = edit.kind === 'return' && edit.text !== '';
     lastChangeTimeRef.current = Date.now();
     if (edit.kind !== 'typing') caretOffsetRef.current = isSplit ? 0 : null;
     setSelection(isSplit ? { start: 0, end: 0 } : undefined);
     actions.editRow(rowKey, edit);
     // Return in an empty row ends the list.
-    if (edit.kind === 'return' && text === '') inputRef.current?.blur();
+    if (edit.kind === 'return' && previousText === '') inputRef.current?.blur();
   }
 
-  function insertLineBreak(): void {
-    const offset = caretOffsetRef.current ?? text.length;
-    changeText(`${text.slice(0, offset)}\n${text.slice(offset)}`);
+  // An autocorrection arrives with Return, before the next render, so `text` can be stale here.
+  function insertLineBreak({ nativeEvent: { text: nativeText } }: TextInputSubmitEditingEvent): void {
+    const offset = caretOffsetRef.current ?? nativeText.length;
+    changeText(`${nativeText.slice(0, offset)}\n${nativeText.slice(offset)}`, nativeText);
   }
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {

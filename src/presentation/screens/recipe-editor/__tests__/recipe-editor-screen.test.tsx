@@ -44,6 +44,18 @@ test('Return starts the next row, and Backspace in that empty row removes it', a
   expect(listIngredientTexts()).toEqual(['1 egg']);
 });
 
+test('Return keeps the autocorrection that arrives with it', async () => {
+  await openNewRecipe();
+  await fillField('Ingredient 1', '1 cup sugarr');
+
+  await fireEvent(screen.getByLabelText('Ingredient 1'), 'submitEditing', {
+    nativeEvent: { text: '1 cup sugar' },
+  });
+  await advanceTime();
+
+  expect(listIngredientTexts()).toEqual(['1 cup sugar', '']);
+});
+
 test('a list of thousands of lines is edited as plain text', async () => {
   const device = await openNewRecipe();
   await fillField('Title', 'Feast');
