@@ -17,7 +17,11 @@ import { yieldToEventLoop, type LongOperationOptions } from '../long-operation';
 import { resolveFileUri } from '../photos/photo-files';
 import { hasFreeSpace } from '../storage/attempt-write';
 import { createArchiveOptions, createPhaseOptions, type BackupOptions } from './backup-progress';
-import { attemptInTemporaryDirectory, createBatchListener, reportProgress } from './cancellable-write';
+import {
+  attemptInTemporaryDirectory,
+  createBatchListener,
+  reportProgress,
+} from '../storage/cancellable-write';
 import { encryptFile, waitForKey } from './file-cipher';
 
 // Reading a file's size is a synchronous native call.

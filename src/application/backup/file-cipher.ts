@@ -3,7 +3,7 @@ import { decryptStream, encryptStream, type StreamCipherOptions } from '@domain/
 import type { FileReader, FileSystem, FileWriter } from '@domain/device/file-system';
 import type { Result } from '@domain/result';
 import type { LongOperationOptions } from '../long-operation';
-import { reportProgress } from './cancellable-write';
+import { reportProgress } from '../storage/cancellable-write';
 
 const KEY_POLL_INTERVAL_MS = 100;
 

@@ -4,7 +4,7 @@ import type { StorageFailure } from '@domain/failure';
 import { succeedWith, type CancellableResult } from '@domain/result';
 import type { AppContext } from '../app-context';
 import type { LongOperationOptions } from '../long-operation';
-import { attemptCancellableWrite, createBatchListener } from './cancellable-write';
+import { attemptCancellableWrite, createBatchListener } from '../storage/cancellable-write';
 
 /**
  * Adds the absent records of `collection` in one transaction, which a failure or a cancellation rolls

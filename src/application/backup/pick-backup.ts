@@ -3,7 +3,7 @@ import type { PickedDocument } from '@domain/device/document-picker';
 import { CANCELLED, failWith, succeedWith, type CancellableResult } from '@domain/result';
 import type { AppContext } from '../app-context';
 import { hasFreeSpace } from '../storage/attempt-write';
-import { attemptInTemporaryDirectory } from './cancellable-write';
+import { attemptInTemporaryDirectory } from '../storage/cancellable-write';
 
 /** A picked file with a valid header, copied to a temporary directory that the caller deletes. */
 export interface PickedBackup {

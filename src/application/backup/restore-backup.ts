@@ -8,7 +8,7 @@ import type { AppContext } from '../app-context';
 import type { LongOperationOptions } from '../long-operation';
 import { deleteUnreferencedPhotos, resolveFileUri } from '../photos/photo-files';
 import { createPhaseOptions, type BackupOptions } from './backup-progress';
-import { attemptCancellableWrite, createBatchListener, reportProgress } from './cancellable-write';
+import { attemptCancellableWrite, createBatchListener, reportProgress } from '../storage/cancellable-write';
 import type { StagedBackup } from './stage-backup';
 
 export type RestoreMode = 'merge' | 'replace';

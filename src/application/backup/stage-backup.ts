@@ -6,7 +6,7 @@ import { CANCELLED, failWith, succeedWith, type CancellableResult, type Result }
 import type { AppContext } from '../app-context';
 import { hasFreeSpace } from '../storage/attempt-write';
 import { createArchiveOptions, createPhaseOptions, type BackupOptions } from './backup-progress';
-import { attemptInTemporaryDirectory, reportProgress } from './cancellable-write';
+import { attemptInTemporaryDirectory, reportProgress } from '../storage/cancellable-write';
 import { decryptFile, waitForKey } from './file-cipher';
 import type { PickedBackup } from './pick-backup';
 

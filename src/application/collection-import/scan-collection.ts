@@ -6,7 +6,7 @@ import type { PickedDocument } from '@domain/device/document-picker';
 import { EMPTY_FILTER } from '@domain/recipes/recipe-query';
 import { failWith, SUCCEEDED, succeedWith, type CancellableResult, type Result } from '@domain/result';
 import type { AppContext } from '../app-context';
-import { attemptCancellableWrite, reportProgress } from '../backup/cancellable-write';
+import { attemptCancellableWrite, reportProgress } from '../storage/cancellable-write';
 import type { LongOperationOptions } from '../long-operation';
 import { createTemporaryDirectoryUri, deleteTemporaryDirectory } from '../storage/temporary-files';
 import { createDuplicateResolver, type DuplicateResolver } from './duplicate-resolver';

@@ -4,7 +4,7 @@ import { serializeRecipesCsv } from '@domain/export/recipes-csv';
 import { toLocalDate } from '@domain/meal-plan/local-date';
 import { CANCELLED, failWith, SUCCEEDED, type CancellableResult } from '@domain/result';
 import type { AppContext } from '../app-context';
-import { attemptInTemporaryDirectory, createBatchListener } from '../backup/cancellable-write';
+import { attemptInTemporaryDirectory, createBatchListener } from '../storage/cancellable-write';
 import type { LongOperationOptions } from '../long-operation';
 import { hasFreeSpace } from '../storage/attempt-write';
 

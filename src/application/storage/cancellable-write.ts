@@ -3,8 +3,8 @@ import type { Failure, StorageFailure } from '@domain/failure';
 import { CANCELLED, failWith, type CancellableResult } from '@domain/result';
 import type { AppContext } from '../app-context';
 import { yieldToEventLoop, type LongOperationOptions } from '../long-operation';
-import { toStorageFailure } from '../storage/attempt-write';
-import { createTemporaryDirectoryUri, deleteTemporaryDirectory } from '../storage/temporary-files';
+import { toStorageFailure } from './attempt-write';
+import { createTemporaryDirectoryUri, deleteTemporaryDirectory } from './temporary-files';
 
 /** Reports `progress`, lets the UI run, and then rejects if the user has cancelled. */
 export async function reportProgress<Progress>(
