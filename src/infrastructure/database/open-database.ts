@@ -22,6 +22,10 @@ async function migrateDatabase(
     await database.runTransaction(() => connection.execAsync(statements.join(';\n')));
   }
   await connection.execAsync('PRAGMA foreign_keys = ON');
+  // Search text and its patterns are folded already, and LIKE is several times faster without its own folding.
+  await connection.execAsync('PRAGMA case_sensitive_like = ON');
+  // In KiB. With the default of 2 MB, a bulk write to a large collection rewrites index pages many times.
+  await connection.execAsync('PRAGMA cache_size = -16384');
   return succeedWith(database);
 }
 
