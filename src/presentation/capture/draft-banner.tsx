@@ -6,16 +6,19 @@ import { unfinishedDraftStrings } from '@presentation/strings/capture';
 import { SPACING } from '@presentation/theme/tokens';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DraftSummary } from './draft-summary';
 import { RecipeChoiceSheet } from './recipe-choice-sheet';
 import { useResumeDraft } from './use-resume-draft';
 
+const ACTIONS_WIDTH = 240;
+
 /** Offers to resume or discard a dirty draft, such as the one that was open when the app was killed. */
 export function DraftBanner(): ReactNode {
   const context = useAppContext();
   const openDraft = useResumeDraft();
+  const { fontScale } = useWindowDimensions();
   const isFocused = useIsFocused();
   // Under the editor the selection stays null, so that typing does not render this component.
   const draft = useStore(context.stores.draft, (state) => (isFocused ? state.draft : null));
@@ -32,7 +35,8 @@ export function DraftBanner(): ReactNode {
       <View style={styles.summary}>
         <DraftSummary draft={draft} />
       </View>
-      <View style={styles.actions}>
+      {/* Without a basis, Yoga gives a row of growing children the full width. */}
+      <View style={[styles.actions, { flexBasis: ACTIONS_WIDTH * fontScale }]}>
         <Button
           variant="neutral"
           isCompact

@@ -1,6 +1,7 @@
 import { SPACING } from '@presentation/theme/tokens';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -35,9 +36,19 @@ export function CookbookRecipeList({
   const insets = useSafeAreaInsets();
   const [optionsRecipeId, setOptionsRecipeId] = useState<string | null>(null);
   const [isDragging, setIsDragging] = useState(false);
+  const isTouchDown = useSharedValue(false);
   // The list's default gesture also claims horizontal movement, which blocks swipe-back.
   const [panGesture] = useState(() =>
-    Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
+    Gesture.Pan()
+      .activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+      .onTouchesDown(() => {
+        'worklet';
+        isTouchDown.set(true);
+      })
+      .onTouchesUp(() => {
+        'worklet';
+        isTouchDown.set(false);
+      }),
   );
 
   return (
@@ -51,6 +62,7 @@ export function CookbookRecipeList({
             recipe={item}
             index={index}
             recipeCount={recipes.length}
+            isTouchDown={isTouchDown}
             onReorder={reorderRecipe}
             onOpenOptions={setOptionsRecipeId}
           />

@@ -10,6 +10,7 @@ import { SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { listRecipeMoves } from './recipe-moves';
 
@@ -17,6 +18,7 @@ interface CookbookRecipeRowProps {
   recipe: RecipeSummary;
   index: number;
   recipeCount: number;
+  isTouchDown: SharedValue<boolean>;
   onReorder: (sourceIndex: number, targetIndex: number) => void;
   onOpenOptions: (recipeId: string) => void;
 }
@@ -25,6 +27,7 @@ export function CookbookRecipeRow({
   recipe,
   index,
   recipeCount,
+  isTouchDown,
   onReorder,
   onOpenOptions,
 }: CookbookRecipeRowProps): ReactNode {
@@ -34,6 +37,8 @@ export function CookbookRecipeRow({
   const moves = listRecipeMoves(index, recipeCount);
 
   function startDrag(): void {
+    // A press can reach a busy JavaScript thread after the touch has ended, and that drag would never end.
+    if (!isTouchDown.get()) return;
     playImpactHaptic();
     dragRow();
   }

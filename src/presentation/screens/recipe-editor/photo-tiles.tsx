@@ -64,7 +64,7 @@ export function QueuedImageTile({ image, index }: { image: QueuedImage; index: n
   return (
     <View style={[styles.tile, isPending ? styles.pending : styles.failed]}>
       {isPending ? (
-        <ActivityIndicator accessible aria-label={photoStrings.adding} color={colors.primary} />
+        <ActivityIndicator accessible accessibilityLabel={photoStrings.adding} color={colors.primary} />
       ) : (
         <View accessible role="img" aria-label={photoStrings.notAdded}>
           <Icon name="image-outline" size={28} color="error" />
