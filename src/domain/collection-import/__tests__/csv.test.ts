@@ -56,6 +56,14 @@ describe('CSV', () => {
     ]);
   });
 
+  it.each([
+    ['Chicken', 'Protein: Chicken'],
+    ['32 grams', ''],
+    ['n/a', ''],
+  ])('reads %j under "Protein" as the notes %j', (cell, notes) => {
+    expect(readRows(`Name,Protein,Steps\nTacos,${cell},Fry.`)).toMatchObject([{ notes }]);
+  });
+
   it('reads "Recipe" as the steps when another column is the title', () => {
     expect(readRows('Recipe,Title\n1. Mix. 2. Bake.,Pie')).toMatchObject([
       { title: 'Pie', steps: ['Mix.', 'Bake.'] },

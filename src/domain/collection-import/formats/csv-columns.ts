@@ -13,6 +13,8 @@ const HEADER_PATTERNS = {
   notes: /^(notes?|comments?|description|notizen|notas)$/,
   source: /^(source(url|link)?|url|(web)?link|website|quelle|fuente)$/,
   createdAt: /^((date)?(created|added)(at|on|date)?|creationdate)$/,
+  // Either a nutrition value or the main ingredient, such as "Chicken".
+  protein: /^proteins?$/,
   nutrition:
     /^(nutrition.*|(k?cals?|calories?|energy|proteins?|(total|saturated|sat|trans)?fats?|(net|total)?carb(ohydrate)?s?|(dietary)?fib(er|re)|sugars?|sodium|cholesterol)(content|m?g|kcal|kj)?(perserving)?)$/,
 };

@@ -7,7 +7,13 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 20_000;
 const TOTAL_ROW = /^((grand |sub)?totals?|summe|sum)[\d.,: ]*$/i;
-const NUMERIC_KINDS = new Set<ColumnKind | undefined>(['id', 'servings', 'createdAt', 'nutrition']);
+const NUMERIC_KINDS = new Set<ColumnKind | undefined>([
+  'id',
+  'servings',
+  'createdAt',
+  'protein',
+  'nutrition',
+]);
 
 export interface CsvRow {
   /** From 1, as a spreadsheet shows it. */

@@ -39,6 +39,11 @@ function parseServingsCell(cell: string, isExported: boolean): ReturnType<typeof
   return isExact ? { servings, note: null } : parseServings(cell);
 }
 
+/** False for an amount, and for a placeholder such as "-" or "n/a". */
+function isFoodName(cell: string): boolean {
+  return !/\d/.test(cell) && /\p{L}{2}/u.test(cell);
+}
+
 function mapCsvRow(
   { cells: headers, columnKinds }: CsvHeader,
   row: CsvRow,
@@ -64,6 +69,12 @@ function mapCsvRow(
   // unique only within its spreadsheet.
   const isExported = uuidSchema.safeParse(readCell('id')).success;
   const createdAt = parseDate(readCell('createdAt'));
+  const detailCells = cells.filter(
+    ({ kind, text }) =>
+      kind === 'other' ||
+      (kind === 'createdAt' && createdAt === undefined) ||
+      (kind === 'protein' && isFoodName(text)),
+  );
   return createCollectionItem('csv', {
     id: isExported ? readCell('id').toLowerCase() : undefined,
     sourceId: '',
@@ -72,9 +83,7 @@ function mapCsvRow(
     ingredients: (isExported ? splitExportedCell : splitIngredientCell)(readCell('ingredients')),
     steps: (isExported ? splitExportedCell : splitStepCell)(readCell('steps')),
     paragraphs: readCells('notes'),
-    details: cells
-      .filter(({ kind }) => kind === 'other' || (kind === 'createdAt' && createdAt === undefined))
-      .map(({ label, text }) => [label, text]),
+    details: detailCells.map(({ label, text }) => [label, text]),
     sources: readCells('source'),
     categories: readCells('tags').flatMap((cell) => cell.split('\n')),
     createdAt,
