@@ -8,6 +8,7 @@ import {
 } from '../tags/tag-name';
 import { truncateText } from '../text/character-count';
 import { collapseWhitespace } from '../text/normalize-text';
+import { removeUnstorableCharacters } from '../text/storable-text';
 import type { CollectionFormat, CollectionItem, PhotoSource } from './collection-item';
 import { deriveIdFromContent, deriveIdFromSource } from './recipe-id';
 
@@ -35,15 +36,10 @@ interface RecipeFields {
   photoSources: PhotoSource[];
 }
 
-/** SQLite's text functions stop at a NUL. */
-function removeNulCharacters(text: string): string {
-  return text.replaceAll('\0', '');
-}
-
 /** Splits `categories` at each TAG_SEPARATOR and shortens the names that are too long. */
 function convertCategoriesToTagNames(categories: string[]): string[] {
   const names = categories
-    .flatMap((category) => removeNulCharacters(category).split(TAG_SEPARATOR))
+    .flatMap((category) => removeUnstorableCharacters(category).split(TAG_SEPARATOR))
     .map((name) => truncateText(collapseWhitespace(name).normalize('NFC'), TAG_NAME_MAX_LENGTH))
     .map(validateTagName)
     .flatMap((result) => (result.status === 'ok' ? result.value : []));
@@ -72,11 +68,11 @@ function formatNotes(fields: RecipeFields, sourceText: string): string {
 export function createCollectionItem(format: CollectionFormat, fields: RecipeFields): CollectionItem {
   const { sourceUrl, sourceText } = splitSources(fields.sources);
   const content = limitTitleLength({
-    title: collapseWhitespace(removeNulCharacters(fields.title)) || UNTITLED_RECIPE,
+    title: collapseWhitespace(removeUnstorableCharacters(fields.title)) || UNTITLED_RECIPE,
     servings: fields.yield.servings,
-    ingredients: fields.ingredients.map(removeNulCharacters),
-    steps: fields.steps.map(removeNulCharacters),
-    notes: removeNulCharacters(formatNotes(fields, sourceText)),
+    ingredients: fields.ingredients.map(removeUnstorableCharacters),
+    steps: fields.steps.map(removeUnstorableCharacters),
+    notes: removeUnstorableCharacters(formatNotes(fields, sourceText)),
     sourceUrl,
   });
   const id =

@@ -4,9 +4,10 @@ import { RECIPE_TITLE_MAX_LENGTH } from '../recipes/recipe';
 import { parseTagNames, removeDuplicateTagNames } from '../tags/tag-name';
 import { countCharacters } from '../text/character-count';
 import { collapseWhitespace } from '../text/normalize-text';
+import { removeUnstorableCharacters } from '../text/storable-text';
 import { listRowTexts } from './draft-content';
 import { parseServingsText } from './parse-servings-text';
-import type { DraftFields } from './recipe-draft';
+import type { DraftFields, DraftRow } from './recipe-draft';
 
 /** In the order of the editor. */
 const VALIDATED_FIELDS = ['title', 'servingsText', 'pendingTagText', 'sourceUrlText'] as const;
@@ -20,11 +21,21 @@ export interface InvalidDraft {
 
 export type ValidContent = ImportedRecipe & Pick<DraftFields, 'tagNames' | 'photos'>;
 
+function toStoredTitle(text: string): string {
+  return collapseWhitespace(removeUnstorableCharacters(text));
+}
+
+function toStoredLines(rows: readonly DraftRow[]): string[] {
+  return listRowTexts(rows.map((row) => ({ ...row, text: removeUnstorableCharacters(row.text) })));
+}
+
 export function isFieldValid(field: ValidatedField, text: string): boolean {
   const isBlank = text.trim() === '';
   switch (field) {
-    case 'title':
-      return !isBlank && countCharacters(collapseWhitespace(text)) <= RECIPE_TITLE_MAX_LENGTH;
+    case 'title': {
+      const title = toStoredTitle(text);
+      return title !== '' && countCharacters(title) <= RECIPE_TITLE_MAX_LENGTH;
+    }
     case 'servingsText':
       return isBlank || parseServingsText(text) !== null;
     case 'pendingTagText':
@@ -46,11 +57,11 @@ export function validateDraft(
   return {
     status: 'valid',
     content: {
-      title: collapseWhitespace(fields.title),
+      title: toStoredTitle(fields.title),
       servings: parseServingsText(fields.servingsText),
-      ingredients: listRowTexts(fields.ingredients),
-      steps: listRowTexts(fields.steps),
-      notes: fields.notes.trim(),
+      ingredients: toStoredLines(fields.ingredients),
+      steps: toStoredLines(fields.steps),
+      notes: removeUnstorableCharacters(fields.notes).trim(),
       sourceUrl: parseWebUrl(fields.sourceUrlText),
       tagNames: removeDuplicateTagNames([...fields.tagNames, ...pendingTagNames]),
       photos: fields.photos,

@@ -6,14 +6,17 @@ import { PHOTO_DIRECTORY } from '../photos/photo';
 import { RECIPE_TITLE_MAX_LENGTH, SERVINGS_MAX, SERVINGS_MIN, SOURCE_KINDS } from '../recipes/recipe';
 import { TAG_NAME_MAX_LENGTH } from '../tags/tag-name';
 import { countCharacters } from '../text/character-count';
+import { removeUnstorableCharacters } from '../text/storable-text';
 
 // These schemas must accept every value that the app can store, or a backup could not be restored.
 
+const textSchema = z.string().overwrite(removeUnstorableCharacters);
+
 function createNameSchema(maxLength: number): z.ZodString {
-  return z.string().refine((name) => name !== '' && countCharacters(name) <= maxLength);
+  return textSchema.refine((name) => name !== '' && countCharacters(name) <= maxLength);
 }
 
-const idSchema = z.string().min(1);
+const idSchema = textSchema.min(1);
 
 /**
  * Converts to UTC, because the library sorts timestamps as text. z.iso.datetime would refuse the
@@ -28,13 +31,17 @@ const timestampSchema = z
 /** The file name has no separator, dot or escape, so the path cannot leave the photo directory. */
 const fileUriSchema = z.string().regex(new RegExp(`^${PHOTO_DIRECTORY}[\\w-]{1,100}\\.jpg$`));
 
+/** Leaves room to append entries whose positions are still safe integers. */
+const MAX_POSITION = 1_000_000_000;
+const positionSchema = z.int().overwrite((position) => Math.min(position, MAX_POSITION));
+
 const ingredientLineSchema = z.object({
   id: idSchema,
-  rawText: z.string(),
+  rawText: textSchema,
   quantity: z.number().nullable(),
   quantityMax: z.number().nullable(),
-  unit: z.string().nullable(),
-  item: z.string(),
+  unit: textSchema.nullable(),
+  item: textSchema,
   parsed: z.boolean(),
 });
 
@@ -50,9 +57,9 @@ const recipeSchema = z.object({
   id: idSchema,
   title: createNameSchema(RECIPE_TITLE_MAX_LENGTH),
   servings: z.number().min(SERVINGS_MIN).max(SERVINGS_MAX).nullable(),
-  steps: z.array(z.string()),
-  notes: z.string(),
-  sourceUrl: z.string().nullable(),
+  steps: z.array(textSchema),
+  notes: textSchema,
+  sourceUrl: textSchema.nullable(),
   sourceKind: z.enum(SOURCE_KINDS),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -73,9 +80,9 @@ export const collectionSchema = z.object({
   exportedAt: timestampSchema,
   recipes: z.array(recipeSchema),
   cookbooks: z.array(cookbookSchema),
-  cookbookEntries: z.array(z.object({ cookbookId: idSchema, recipeId: idSchema, position: z.int() })),
+  cookbookEntries: z.array(z.object({ cookbookId: idSchema, recipeId: idSchema, position: positionSchema })),
   mealPlanEntries: z.array(
-    z.object({ id: idSchema, date: z.iso.date(), recipeId: idSchema, position: z.int() }),
+    z.object({ id: idSchema, date: z.iso.date(), recipeId: idSchema, position: positionSchema }),
   ),
   settings: z.object({ unitSystem: z.enum(UNIT_SYSTEMS), weekStartsOn: z.literal('monday') }),
 }) satisfies z.ZodType<Collection>;
