@@ -40,16 +40,29 @@ export interface MergeReport {
   skipped: CollectionCounts;
 }
 
-/** Shifts the positions of `newItems` past those of the local items in the same list. */
+/**
+ * Numbers `newItems` consecutively after the local items of the same list, if it has any. Adding an
+ * offset instead would make positions grow exponentially between devices that merge into each other.
+ */
 function appendPositions<Item extends { position: number }, NewItem extends Item>(
   localItems: readonly Item[],
   newItems: readonly NewItem[],
   getListKey: (item: Item) => string,
 ): NewItem[] {
-  const offsets = new Map<string, number>();
-  const getOffset = (item: Item): number => offsets.get(getListKey(item)) ?? 0;
-  for (const item of localItems) offsets.set(getListKey(item), Math.max(getOffset(item), item.position + 1));
-  return newItems.map((item) => ({ ...item, position: item.position + getOffset(item) }));
+  const nextPositions = new Map<string, number>();
+  for (const item of localItems) {
+    const listKey = getListKey(item);
+    nextPositions.set(listKey, Math.max(nextPositions.get(listKey) ?? 0, item.position + 1));
+  }
+  const appendedItems = newItems.map((item) => ({ ...item }));
+  for (const item of [...appendedItems].sort((first, second) => first.position - second.position)) {
+    const listKey = getListKey(item);
+    const nextPosition = nextPositions.get(listKey);
+    if (nextPosition === undefined) continue;
+    item.position = nextPosition;
+    nextPositions.set(listKey, nextPosition + 1);
+  }
+  return appendedItems;
 }
 
 /** Maps each tag to the local tag of that name, or else of that id, which the user has renamed. */
