@@ -1,6 +1,6 @@
 import type { AddedRecipe, SkippedRecipe, StagedRecipe } from '@application/collection-import/import-job';
 import type { FailedItem } from '@domain/collection-import/collection-item';
-import { isHeadingLine } from '@domain/ingredients/heading';
+import { countListItems } from '@domain/ingredients/count-list-items';
 import { Icon, type IconName } from '@presentation/components/media/icon';
 import { CompactRecipe } from '@presentation/components/recipes/compact-recipe';
 import { AppText } from '@presentation/components/text/app-text';
@@ -35,10 +35,6 @@ function StatusRow({ icon, iconColor, title, detail }: StatusRowProps): ReactNod
       </View>
     </View>
   );
-}
-
-function countListItems(lines: string[]): number {
-  return lines.filter((line) => !isHeadingLine(line)).length;
 }
 
 export function PendingRow({ item }: { item: StagedRecipe }): ReactNode {
