@@ -24,6 +24,7 @@ export const commonStrings = {
   done: 'Done',
   loading: 'Loading',
   lockedHint: 'Needs the Cookbook Pack',
+  openLibrary: 'Go to Library',
   save: 'Save',
   stay: 'Stay here',
   tryAgain: 'Try again',

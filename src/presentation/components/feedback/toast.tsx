@@ -10,11 +10,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../media/icon';
 import { AppText } from '../text/app-text';
+import { useToastAnchorHeight } from './toast-anchor';
 
 const TOAST_DURATIONS_MS = { success: 2800, danger: 5000 };
 
-/** Clears the tab bar and the floating button or footer above it. */
-const BOTTOM_CLEARANCE = SIZES.tabBar + 80;
+/** The padding below a floating button or footer, and the gap above it. */
+const FOOTER_MARGIN = SPACING.lg + SPACING.md;
 
 export function showToast(message: string, type: 'success' | 'danger' = 'success'): void {
   showMessage({ message, type, duration: TOAST_DURATIONS_MS[type] });
@@ -31,7 +32,8 @@ function Toast({ message }: MessageComponentProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const marginBottom = Math.max(insets.bottom + BOTTOM_CLEARANCE, keyboardHeight + SPACING.lg);
+  const footerHeight = Math.max(SIZES.row, useToastAnchorHeight()) + FOOTER_MARGIN;
+  const marginBottom = Math.max(insets.bottom + SIZES.tabBar + footerHeight, keyboardHeight + SPACING.lg);
   const isFailure = message.type === 'danger';
   const color = isFailure ? 'onError' : 'background';
   return (
