@@ -24,8 +24,11 @@ export interface RecipeRepository {
   findByTitle(title: string, excludedRecipeId: string): Promise<RecipeSummary | null>;
   /** Ignores tracking parameters. */
   findBySourceUrl(sourceUrl: string): Promise<RecipeSummary | null>;
-  /** Inserts each record, or replaces the recipe with the same id. */
-  saveRecipes(records: readonly RecipeRecord[]): Promise<void>;
+  /**
+   * Inserts each record, or replaces the recipe with the same id. With `deletesDraft` the same transaction
+   * deletes the persisted draft, so that saved content is never offered as a draft after a restart.
+   */
+  saveRecipes(records: readonly RecipeRecord[], options?: { deletesDraft: boolean }): Promise<void>;
   /** Returns the fileUri of each photo that the recipes had. */
   deleteRecipes(recipeIds: readonly string[]): Promise<string[]>;
 }

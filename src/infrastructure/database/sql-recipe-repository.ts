@@ -68,7 +68,7 @@ export function createSqlRecipeRepository(database: Database, random: RandomSour
       return summary ?? null;
     },
 
-    saveRecipes(records) {
+    saveRecipes(records, options) {
       const recipeIds = records.map((record) => record.id);
       const tagNames = records.flatMap((record) => record.tagNames);
       return database.runTransaction(async (connection) => {
@@ -80,6 +80,7 @@ export function createSqlRecipeRepository(database: Database, random: RandomSour
         await linkTagsByName(connection, records);
         await deleteUnusedTags(connection);
         await refreshTagText(connection, recipeIds);
+        if (options?.deletesDraft) await connection.execAsync('DELETE FROM draft');
       });
     },
 
