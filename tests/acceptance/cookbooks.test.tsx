@@ -56,14 +56,20 @@ async function submitNewCookbook(name: string) {
   await pressButton('Create');
 }
 
-async function dropRow(from: number, to: number) {
-  await fireEvent(screen.getByTestId('cookbook-recipes'), 'reorder', { from, to });
+async function dropRow(sourceIndex: number, targetIndex: number) {
+  await fireEvent(screen.getByTestId('cookbook-recipes'), 'reorder', { from: sourceIndex, to: targetIndex });
   await advanceTime();
 }
 
 async function refundPurchase(device) {
   await act(() => device.store.refundPurchase());
   await advanceTime();
+}
+
+async function restoreNewPurchase(device) {
+  device.store.addPurchase();
+  await pressButton('Restore purchases');
+  await pressButton('Done');
 }
 
 function listRowTitles() {
@@ -73,7 +79,7 @@ function listRowTitles() {
 }
 
 describe('a cookbook', () => {
-  it('acceptance 7: the third recipe, dragged to first place, stays there after a restart', async () => {
+  it('acceptance 7: the third recipe, dragged to the first position, stays there after a restart', async () => {
     const { device } = await seedLibrary();
     await renderApp(device);
     await openTab('Cookbooks');
@@ -131,6 +137,17 @@ describe('a cookbook', () => {
     expect(device.listDocumentFiles()).toContain(coverPhotoUri);
   });
 
+  it('shows a gallery cover as the selected option', async () => {
+    const { device } = await renderCookbook();
+    device.dialogs.galleryAnswer = [createFakeImage('cover')];
+    await pressButton('Change cover');
+    await pressButton('Choose from gallery');
+
+    await pressButton('Change cover');
+
+    expect(getControl('radio', 'Current cover')).toBeChecked();
+  });
+
   it('opens the PDF export with its own cover page', async () => {
     await renderCookbook();
 
@@ -184,16 +201,22 @@ describe('the bulk move', () => {
 });
 
 describe('a refund', () => {
-  it('locks an open cookbook, and a new purchase brings it back', async () => {
+  it('locks an open cookbook without deleting it', async () => {
     const { device, context } = await renderCookbook();
     await pressButton('Add recipes');
 
     await refundPurchase(device);
+
     expect(screen.queryAllByTestId('cookbook-recipe', { includeHiddenElements: true })).toEqual([]);
     expect(await context.repositories.cookbooks.listCookbooks()).toHaveLength(1);
-    device.store.addPurchase();
-    await pressButton('Restore purchases');
-    await pressButton('Done');
+  });
+
+  it('is undone on an open cookbook by a new purchase', async () => {
+    const { device } = await renderCookbook();
+    await pressButton('Add recipes');
+    await refundPurchase(device);
+
+    await restoreNewPurchase(device);
 
     expect(listRowTitles()).toEqual(TITLES);
   });
@@ -201,16 +224,14 @@ describe('a refund', () => {
   it.each([
     ['Cookbooks', 'Weeknights'],
     ['Meal Plan', 'Dal'],
-  ])('locks the %s tab, and a new purchase brings its content back', async (tabName, text) => {
+  ])('hides the content of the %s tab until a new purchase', async (tabName, text) => {
     const { device, context, recipeIds } = await renderLibrary();
     await planRecipes(context, toLocalDate(new Date()), recipeIds);
     await openTab(tabName);
 
     await refundPurchase(device);
     expect(screen.queryByText(text)).toBeNull();
-    device.store.addPurchase();
-    await pressButton('Restore purchases');
-    await pressButton('Done');
+    await restoreNewPurchase(device);
 
     expect(screen.getByText(text)).toBeVisible();
   });

@@ -82,6 +82,8 @@ export const cookbookDetailStrings = {
 export const coverStrings = {
   changeCover: 'Change cover',
   title: 'Choose a cover',
+  current: 'Current cover',
+  currentDescription: 'The photo you chose',
   mosaic: 'Automatic',
   mosaicDescription: 'A mosaic of its recipes’ photos',
   recipePhotos: 'Recipe photos',

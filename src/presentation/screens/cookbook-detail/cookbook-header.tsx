@@ -19,7 +19,7 @@ interface CookbookHeaderProps {
 export function CookbookHeader({ cookbook, onChangeCover, onAddRecipes }: CookbookHeaderProps): ReactNode {
   const navigation = useNavigation();
   const hasRecipes = cookbook.recipeCount > 0;
-  // On a small phone, a blank cover would push the empty state's button below the fold.
+  // On a small phone, a blank cover would push the empty state's button outside the viewport.
   const isCoverShown = hasRecipes || cookbook.coverPhotoUri !== null;
   return (
     <View style={styles.header}>

@@ -36,18 +36,18 @@ export function CookbookRecipeList({
   const insets = useSafeAreaInsets();
   const [optionsRecipeId, setOptionsRecipeId] = useState<string | null>(null);
   const [isDragging, setIsDragging] = useState(false);
-  const isTouchDown = useSharedValue(false);
+  const hasTouchEnded = useSharedValue(false);
   // The list's default gesture also claims horizontal movement, which blocks swipe-back.
   const [panGesture] = useState(() =>
     Gesture.Pan()
       .activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
       .onTouchesDown(() => {
         'worklet';
-        isTouchDown.set(true);
+        hasTouchEnded.set(false);
       })
       .onTouchesUp(() => {
         'worklet';
-        isTouchDown.set(false);
+        hasTouchEnded.set(true);
       }),
   );
 
@@ -62,7 +62,7 @@ export function CookbookRecipeList({
             recipe={item}
             index={index}
             recipeCount={recipes.length}
-            isTouchDown={isTouchDown}
+            hasTouchEnded={hasTouchEnded}
             onReorder={reorderRecipe}
             onOpenOptions={setOptionsRecipeId}
           />

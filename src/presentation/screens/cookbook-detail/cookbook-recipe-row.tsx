@@ -18,7 +18,7 @@ interface CookbookRecipeRowProps {
   recipe: RecipeSummary;
   index: number;
   recipeCount: number;
-  isTouchDown: SharedValue<boolean>;
+  hasTouchEnded: SharedValue<boolean>;
   onReorder: (sourceIndex: number, targetIndex: number) => void;
   onOpenOptions: (recipeId: string) => void;
 }
@@ -27,7 +27,7 @@ export function CookbookRecipeRow({
   recipe,
   index,
   recipeCount,
-  isTouchDown,
+  hasTouchEnded,
   onReorder,
   onOpenOptions,
 }: CookbookRecipeRowProps): ReactNode {
@@ -38,7 +38,7 @@ export function CookbookRecipeRow({
 
   function startDrag(): void {
     // A press can reach a busy JavaScript thread after the touch has ended, and that drag would never end.
-    if (!isTouchDown.get()) return;
+    if (hasTouchEnded.get()) return;
     playImpactHaptic();
     dragRow();
   }

@@ -33,16 +33,30 @@ export function CoverSheet({ cookbook, onClose }: CoverSheetProps): ReactNode {
   const candidates = useCollectionQuery(['coverCandidates', cookbook.id], ({ cookbooks }) =>
     cookbooks.listCoverCandidates(cookbook.id),
   );
+  const { coverPhotoUri } = cookbook;
+  // The cover is from the gallery, or from a recipe that has left the cookbook.
+  const hasUnlistedCover =
+    coverPhotoUri !== null && candidates?.every(({ fileUri }) => fileUri !== coverPhotoUri);
 
   const header = (
     <View style={styles.header}>
       <RowGroup>
+        {hasUnlistedCover && (
+          <OptionRow
+            role="radio"
+            leading={<CookbookRowCover cookbook={cookbook} />}
+            title={coverStrings.current}
+            subtitle={coverStrings.currentDescription}
+            isSelected
+            onPress={onClose}
+          />
+        )}
         <OptionRow
           role="radio"
           leading={<CookbookRowCover cookbook={{ ...cookbook, coverPhotoUri: null }} />}
           title={coverStrings.mosaic}
           subtitle={coverStrings.mosaicDescription}
-          isSelected={cookbook.coverPhotoUri === null}
+          isSelected={coverPhotoUri === null}
           onPress={() => selectCover(null)}
         />
       </RowGroup>
@@ -76,13 +90,13 @@ export function CoverSheet({ cookbook, onClose }: CoverSheetProps): ReactNode {
         renderItem={({ item: { fileUri, recipeTitle }, index }) => (
           <Touchable
             role="radio"
-            aria-checked={fileUri === cookbook.coverPhotoUri}
+            aria-checked={fileUri === coverPhotoUri}
             aria-label={coverStrings.formatPhotoLabel(recipeTitle, index)}
             onPress={() => selectCover(fileUri)}
             style={styles.cell}
           >
             <Thumbnail fileUri={fileUri} style={styles.photo} />
-            {fileUri === cookbook.coverPhotoUri && <PhotoSelectionMark isSelected />}
+            {fileUri === coverPhotoUri && <PhotoSelectionMark isSelected />}
           </Touchable>
         )}
         numColumns={COLUMN_COUNT}

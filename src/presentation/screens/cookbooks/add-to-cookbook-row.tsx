@@ -1,9 +1,9 @@
 import { ListRow } from '@presentation/components/lists/list-row';
+import { useCookbookMemberships } from '@presentation/hooks/use-cookbooks';
 import { useEntitlementGate } from '@presentation/hooks/use-entitlement-gate';
 import { cookbookStrings } from '@presentation/strings/cookbooks';
 import { useState, type ReactNode } from 'react';
 import { AddToCookbookSheet } from './add-to-cookbook-sheet';
-import { useCookbookMemberships } from '@presentation/hooks/use-cookbooks';
 
 export function AddToCookbookRow({ recipeId }: { recipeId: string }): ReactNode {
   const { isUnlocked, runWhenUnlocked } = useEntitlementGate();

@@ -3,12 +3,12 @@ import { Button } from '@presentation/components/buttons/button';
 import { showResultToast } from '@presentation/components/feedback/toast';
 import { Sheet } from '@presentation/components/sheets/sheet';
 import { useAppContext } from '@presentation/hooks/use-app-context';
+import { useCookbookMemberships, useCookbooks } from '@presentation/hooks/use-cookbooks';
 import { commonStrings } from '@presentation/strings/common';
 import { cookbookStrings } from '@presentation/strings/cookbooks';
 import { useState, type ReactNode } from 'react';
 import { CookbookOptions } from './cookbook-options';
 import { NewCookbookSheet } from './new-cookbook-sheet';
-import { useCookbookMemberships, useCookbooks } from '@presentation/hooks/use-cookbooks';
 
 interface AddToCookbookSheetProps {
   recipeId: string;

@@ -16,7 +16,7 @@ interface CookbookOptionsProps {
 
 /**
  * The content of a sheet that chooses among the cookbooks or starts a new one. It shows `options` in
- * reverse, newest first, so that a new cookbook appears below the button and not below the fold.
+ * reverse, newest first, so that a new cookbook appears below the button and not outside the viewport.
  */
 export function CookbookOptions({ role, options, onPress, onCreate }: CookbookOptionsProps): ReactNode {
   return (

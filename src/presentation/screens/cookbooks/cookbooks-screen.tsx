@@ -4,6 +4,7 @@ import { EmptyState } from '@presentation/components/feedback/empty-state';
 import { Screen } from '@presentation/components/layout/screen';
 import { ScreenBody } from '@presentation/components/layout/screen-body';
 import { TabHeader } from '@presentation/components/layout/tab-header';
+import { useCookbooks } from '@presentation/hooks/use-cookbooks';
 import { useEntitlementGate } from '@presentation/hooks/use-entitlement-gate';
 import { LockedExplainer } from '@presentation/paywall/locked-explainer';
 import { commonStrings } from '@presentation/strings/common';
@@ -13,9 +14,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { CookbookGrid } from './cookbook-grid';
 import { NewCookbookSheet } from './new-cookbook-sheet';
-import { useCookbooks } from '@presentation/hooks/use-cookbooks';
 
-/** With this many cookbooks, the tile that creates one is below the fold of a phone. */
+/** With this many cookbooks, the tile that creates one is outside the viewport of a phone. */
 const HEADER_BUTTON_MIN_COUNT = 6;
 
 function UnlockedCookbooksScreen(): ReactNode {

@@ -4,13 +4,13 @@ import { showResultToast } from '@presentation/components/feedback/toast';
 import { Sheet } from '@presentation/components/sheets/sheet';
 import { SheetActions } from '@presentation/components/sheets/sheet-actions';
 import { useAppContext } from '@presentation/hooks/use-app-context';
+import { useCookbookMemberships, useCookbooks } from '@presentation/hooks/use-cookbooks';
 import type { BulkSheetProps } from '@presentation/screens/library/bulk-sheet-props';
 import { moveToCookbookStrings as strings } from '@presentation/strings/cookbooks';
 import { useState, type ReactNode } from 'react';
 import { CookbookOptions } from './cookbook-options';
 import { NewCookbookSheet } from './new-cookbook-sheet';
 import { OtherCookbooksSheet } from './other-cookbooks-sheet';
-import { useCookbookMemberships, useCookbooks } from '@presentation/hooks/use-cookbooks';
 
 const OPERATIONS = {
   add: { write: addRecipesToCookbook, formatMessage: strings.formatAdded },
