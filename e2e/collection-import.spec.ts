@@ -59,7 +59,7 @@ test('imports a Paprika export and reports what was added, skipped and failed', 
   await expect(page.getByText('1 photo couldn’t be read')).toBeVisible();
   await app.checkState('collection-import-report');
 
-  await app.pressButton('Open library');
+  await app.pressButton('Go to Library');
   await expect(page.getByText('7 recipes', { exact: true })).toBeVisible();
 });
 
@@ -105,6 +105,9 @@ test('explains an unknown file, then lists a long spreadsheet without mounting e
   await chooseFile(app, createFile('menu.pdf', '%PDF-1.7'));
   await expect(page.getByText(/doesn’t recognize this file/)).toBeVisible();
   await app.checkState('collection-import-unknown-file');
+  await chooseFile(app, createFile('Backup.keepspoon', 'KEEPSPOON'));
+  await expect(app.getControl('button', 'Restore a backup')).toBeVisible();
+  await app.checkState('collection-import-backup-file');
 
   const longTitle = 'Grandmother’s slow Sunday roast with all the trimmings '.repeat(4);
   const rows = Array.from({ length: 1199 }, (_, index) => `Soup ${index + 1};1 leek`);
@@ -155,4 +158,5 @@ test('merges a Keepspoon JSON export with its cookbooks', async ({ app, page }) 
   await app.pressButton('Import 1 recipe');
 
   await expect(page.getByRole('heading', { name: '1 recipe added' })).toBeVisible();
+  await app.checkState('collection-import-json-done');
 });

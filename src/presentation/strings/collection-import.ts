@@ -20,7 +20,7 @@ export const formatGuides: Record<CollectionFormat, FormatGuide> = {
     fileTypes: '.paprikarecipes',
     guideTitle: 'Moving from Paprika',
     steps: [
-      'In Paprika, open Settings and choose Export.',
+      'In Paprika, open Settings and choose Export Recipes. On a computer, it’s in the File menu.',
       'Pick all recipes and Paprika Recipe Format, not HTML.',
       SAVE_FILE_STEP,
     ],
@@ -30,8 +30,8 @@ export const formatGuides: Record<CollectionFormat, FormatGuide> = {
     fileTypes: '.melarecipes',
     guideTitle: 'Moving from Mela',
     steps: [
-      'In Mela, open Settings and choose Export.',
-      'Export all recipes in Mela’s own format.',
+      'In Mela, look for the export option in its settings.',
+      'Export all recipes as a .melarecipes file.',
       SAVE_FILE_STEP,
     ],
   },
@@ -40,7 +40,7 @@ export const formatGuides: Record<CollectionFormat, FormatGuide> = {
     fileTypes: '.zip',
     guideTitle: 'Moving from Recipe Keeper',
     steps: [
-      'In Recipe Keeper, open Settings and find Import / Export.',
+      'In Recipe Keeper, open Settings and find Import/Export.',
       'Export your recipes as a .zip file, and leave it zipped.',
       SAVE_FILE_STEP,
     ],
@@ -50,8 +50,8 @@ export const formatGuides: Record<CollectionFormat, FormatGuide> = {
     fileTypes: '.crumb, .zip',
     guideTitle: 'Moving from Crouton',
     steps: [
-      'In Crouton, open Settings and export your recipes.',
-      'Keep them together in one .zip file.',
+      'In Crouton, look for the export option in its settings.',
+      'Export all recipes. If you get a .zip file, leave it zipped.',
       SAVE_FILE_STEP,
     ],
   },
@@ -127,8 +127,6 @@ export const collectionImportStrings = {
     count === 0 ? 'Import cookbooks and plans' : `Import ${formatRecipeCount(count)}`,
 
   importingTitle: 'Importing',
-  formatImportDetail: (recipeNumber: number, totalCount: number): string =>
-    `Recipe ${formatInteger(recipeNumber)} of ${formatInteger(totalCount)}`,
   leaveTitle: 'Stop importing?',
   leaveMessage: 'Any recipes already added will stay. Import the same file again to get the rest.',
   leaveConfirm: 'Stop and leave',
@@ -138,7 +136,7 @@ export const collectionImportStrings = {
   stoppedTitle: 'Import stopped',
   resume: 'Import the rest',
   importAnotherFile: 'Import another file',
-  openLibrary: 'Open library',
+  openLibrary: 'Go to Library',
 
   countLabels: {
     pending: 'New',

@@ -4,14 +4,13 @@ import { RowContent } from '@presentation/components/lists/row-content';
 import { collectionImportStrings as strings } from '@presentation/strings/collection-import';
 import type { ReactNode } from 'react';
 
-/** The cookbooks and planned meals of a Keepspoon JSON export, if it has any. */
-export function OrganizationCard({
-  counts,
-  detail,
-}: {
+interface OrganizationCardProps {
   counts: CollectionCounts;
   detail: string;
-}): ReactNode {
+}
+
+/** The cookbooks and planned meals of a Keepspoon JSON export, if it has any. */
+export function OrganizationCard({ counts, detail }: OrganizationCardProps): ReactNode {
   const title = strings.formatOrganization(counts);
   if (title === '') return null;
   return (

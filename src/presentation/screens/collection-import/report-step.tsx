@@ -5,7 +5,7 @@ import { ScreenBody } from '@presentation/components/layout/screen-body';
 import { collectionImportStrings as strings } from '@presentation/strings/collection-import';
 import { commonStrings } from '@presentation/strings/common';
 import { describeFailure } from '@presentation/strings/failures';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { OrganizationCard } from './organization-card';
 import { AddedRow, FailedRow, MissingPhotosRow, PendingRow, SkippedRow } from './result-rows';
@@ -28,11 +28,11 @@ export function ReportStep({ outcome, progress, onResume, onChooseFile }: Report
   const isStopped = pending.length > 0 || job.collection !== null;
   const hasFailed = failure !== null || (!isStopped && added.length === 0 && failed.length > 0);
   const statusIcon = isStopped ? 'pause' : 'checkmark';
-  const openLibrary = (): void => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Library' }));
+  const openLibrary = (): void => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });
 
   const buttons = isStopped ? (
     <>
-      {failure && <Banner message={describeFailure(failure)} />}
+      {failure && <Banner tone="error" message={describeFailure(failure)} />}
       <Button label={failure ? commonStrings.tryAgain : strings.resume} onPress={onResume} />
       <Button variant="text" isCompact label={strings.openLibrary} onPress={openLibrary} />
     </>

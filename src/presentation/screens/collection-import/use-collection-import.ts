@@ -5,6 +5,7 @@ import type { CountProgress } from '@application/long-operation';
 import { attemptWrite } from '@application/storage/attempt-write';
 import { deleteTemporaryDirectory } from '@application/storage/temporary-files';
 import type { Failure } from '@domain/failure';
+import { playSuccessHaptic } from '@presentation/haptics';
 import { useAppContext } from '@presentation/hooks/use-app-context';
 import { useLongOperation, type LongOperation } from '@presentation/hooks/use-long-operation';
 import { useEffect, useState } from 'react';
@@ -54,7 +55,9 @@ export function useCollectionImport(): CollectionImport {
 
   async function importJob(job: ImportJob): Promise<void> {
     await importOperation.startOperation(async (options) => {
-      setState({ step: 'report', ...(await importCollection(context, job, options)) });
+      const outcome = await importCollection(context, job, options);
+      if (outcome.job.pending.length === 0 && outcome.job.added.length > 0) playSuccessHaptic();
+      setState({ step: 'report', ...outcome });
     });
   }
 

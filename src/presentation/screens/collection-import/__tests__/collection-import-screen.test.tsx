@@ -1,8 +1,8 @@
-import type { StorageOperation } from '@dev/fakes/storage-faults';
 import { screen } from '@testing-library/react-native';
 import { createFile, createPaprikaExport, type CollectionFile } from '@tests/support/collection-files';
 import { listCardTitles } from '@tests/support/library-queries';
-import { advanceTime, openTab, pressButton, renderApp } from '@tests/support/render-app';
+import { pauseAppStorage } from '@tests/support/pause-app-storage';
+import { openTab, pressButton, renderApp } from '@tests/support/render-app';
 import type { TestDevice } from '@tests/support/test-device';
 
 const TWO_BATCH_FILE = createFile(
@@ -22,21 +22,10 @@ async function chooseFile(device: TestDevice, file: CollectionFile) {
   await pressButton(/^(Choose|Import) a(nother)? file$/);
 }
 
-/** Holds each `pausedOperation`, and returns the function that releases them. */
-function pauseOperations({ faults }: TestDevice, pausedOperation: StorageOperation) {
-  let releaseOperations: () => void;
-  const released = new Promise<void>((resolve) => (releaseOperations = resolve));
-  faults.beforeOperation = (operation) => (operation === pausedOperation ? released : undefined);
-  return async () => {
-    setTimeout(releaseOperations);
-    await advanceTime();
-  };
-}
-
 async function startPausedImport() {
   const device = await openImportScreen();
   await chooseFile(device, TWO_BATCH_FILE);
-  const resumeOperations = pauseOperations(device, 'databaseWrite');
+  const resumeOperations = pauseAppStorage(device, 'databaseWrite');
   await pressButton('Import 201 recipes');
   return { device, resumeOperations };
 }
@@ -54,7 +43,7 @@ describe('CollectionImportScreen', () => {
     await chooseFile(await openImportScreen(), createPaprikaExport([{ name: 'Dal' }]));
 
     await pressButton('Import 1 recipe');
-    await pressButton('Open library');
+    await pressButton('Go to Library');
 
     expect(listCardTitles()).toEqual(['Dal']);
   });
@@ -93,7 +82,7 @@ describe('CollectionImportScreen', () => {
 
   it('returns to the start when reading is cancelled', async () => {
     const device = await openImportScreen();
-    const resumeOperations = pauseOperations(device, 'databaseRead');
+    const resumeOperations = pauseAppStorage(device, 'databaseRead');
     await chooseFile(device, TWO_BATCH_FILE);
     expect(screen.getByRole('progressbar', { name: 'Reading your file' })).toBeOnTheScreen();
 
