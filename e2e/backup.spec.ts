@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, test, type AppDriver } from './support/app-fixture';
 
 const PASSPHRASE = 'tomato-42';
-const KEY_DERIVATION = { timeout: 60_000 };
+const KEY_DERIVATION_TIMEOUT = { timeout: 60_000 };
 const BACKUP_FILE = {
   name: 'Backup-2027-01-09.keepspoon',
   mimeType: 'application/octet-stream',
@@ -38,13 +38,13 @@ test('a backup brings everything back after all data is deleted', async ({ app, 
   await submitPassphrases(app, 'tomato-24');
   await app.checkState('backup-passphrase-mismatch');
   await submitPassphrases(app);
-  await expect(page.getByText(/^Photo 5 of \d+$/)).toBeVisible(KEY_DERIVATION);
+  await expect(page.getByText(/^Photo 5 of \d+$/)).toBeVisible(KEY_DERIVATION_TIMEOUT);
   await app.checkState('backup-progress');
   await app.pressButton('Back');
   await app.checkState('backup-stop-confirmation');
   await app.pressButton('Stay here');
   await app.runDevAction('Clear all faults');
-  await expect(page.getByText('Your backup is ready to save')).toBeVisible(KEY_DERIVATION);
+  await expect(page.getByText('Your backup is ready to save')).toBeVisible(KEY_DERIVATION_TIMEOUT);
   await app.checkState('backup-ready');
   await app.pressButton('Back');
   await app.checkState('backup-discard-confirmation');
@@ -67,12 +67,12 @@ test('a backup brings everything back after all data is deleted', async ({ app, 
     buffer: backupFile.buffer.subarray(0, 300_000),
   });
   await openBackup(app);
-  await expect(page.getByText(/damaged or cut off/)).toBeVisible(KEY_DERIVATION);
+  await expect(page.getByText(/damaged or cut off/)).toBeVisible(KEY_DERIVATION_TIMEOUT);
   await app.checkState('restore-damaged');
   await app.pickFiles('Choose another file', backupFile);
   await expect(page.getByText(/^[\d.]+ MB$/)).toBeVisible();
   await openBackup(app);
-  await expect(app.getControl('button', 'Restore everything')).toBeVisible(KEY_DERIVATION);
+  await expect(app.getControl('button', 'Restore everything')).toBeVisible(KEY_DERIVATION_TIMEOUT);
   await app.checkState('restore-summary-empty-library');
   await app.runDevAction('Pause after 10 file writes');
   await app.pressButton('Restore everything');
@@ -80,7 +80,7 @@ test('a backup brings everything back after all data is deleted', async ({ app, 
   await app.runDevAction('Clear all faults');
   await expect(page.getByText('12 recipes added')).toBeVisible();
   await app.checkState('restore-done');
-  await app.pressButton('Go to library');
+  await app.pressButton('Go to Library');
 
   await expect(page.getByText('12 recipes', { exact: true })).toBeVisible();
 });
@@ -102,7 +102,7 @@ test('a restore explains each file that it cannot open', async ({ app, page }) =
   await app.pickFiles('Choose backup file', BACKUP_FILE);
   await app.checkState('restore-passphrase');
   await openBackup(app, 'tomato-41');
-  await expect(page.getByText("Couldn't decrypt — check the passphrase")).toBeVisible(KEY_DERIVATION);
+  await expect(page.getByText("Couldn't decrypt — check the passphrase")).toBeVisible(KEY_DERIVATION_TIMEOUT);
   await app.checkState('restore-wrong-passphrase');
 
   const newerBytes = Buffer.from(BACKUP_FILE.buffer).fill(2, 9, 10);
@@ -122,7 +122,7 @@ test('a backup merges into a library once there is space', async ({ app, page })
   await openBackup(app);
   await app.checkState('restore-opening');
   await app.runDevAction('Clear all faults');
-  await expect(app.getControl('radio', 'Merge')).toBeChecked(KEY_DERIVATION);
+  await expect(app.getControl('radio', 'Merge')).toBeChecked(KEY_DERIVATION_TIMEOUT);
   await app.checkState('restore-summary');
   await app.pressControl('radio', 'Replace');
   await app.pressButton('Replace my library…');
@@ -143,10 +143,40 @@ test('a backup merges into a library once there is space', async ({ app, page })
   await app.pressButton('Restore backup');
   await app.pickFiles('Choose backup file', BACKUP_FILE);
   await openBackup(app);
-  await expect(app.getControl('radio', 'Merge')).toBeChecked(KEY_DERIVATION);
+  await expect(app.getControl('radio', 'Merge')).toBeChecked(KEY_DERIVATION_TIMEOUT);
   await app.pressButton('Merge into my library');
   await expect(page.getByText('4 skipped')).toBeVisible();
   await app.checkState('restore-nothing-added');
+});
+
+test('a backup counts the photos whose files are missing', async ({ app, page }) => {
+  await app.runDevAction('Load edge-case recipes');
+  await openExportScreen(app);
+  await app.runDevAction('Delete photo files');
+  await app.pressButton('Create encrypted backup');
+  await app.fillField('Passphrase', 'tomato');
+  await app.pressButton('Create backup');
+  await expect(page.getByText('Use at least 8 characters')).toBeVisible();
+  await app.checkState('backup-passphrase-too-short');
+
+  await submitPassphrases(app);
+
+  await expect(page.getByText(/leaves out 2 photos/)).toBeVisible(KEY_DERIVATION_TIMEOUT);
+  await app.checkState('backup-missing-photos');
+});
+
+test('a large export shows its progress until it is cancelled', async ({ app, page }) => {
+  await app.runDevAction('Load 1,000 generated recipes');
+  await openExportScreen(app);
+  await app.runDevAction('Pause after 10 database reads');
+  await app.pressButton('Export CSV');
+  await expect(page.getByText(/^Recipe \d+ of 1,000$/)).toBeVisible();
+  await app.checkState('backup-export-progress');
+
+  await app.pressButton('Cancel');
+  await app.runDevAction('Clear all faults');
+
+  await expect(app.getControl('button', 'Export CSV')).toBeEnabled();
 });
 
 test('exports reach the share sheet unless the disk is full', async ({ app, page }) => {

@@ -7,13 +7,14 @@ import { loadEdgeCaseRecipes } from '../sample-data/load-edge-case-recipes';
 import { loadGeneratedRecipes, loadSampleRecipes } from '../sample-data/load-recipes';
 import { openDevContext, type DevAction } from './dev-action';
 
-async function deleteInstalledData({
-  services: { fileSystem },
-  closeSqlConnection,
-}: DevDevice): Promise<void> {
-  await closeSqlConnection();
+function deletePhotoDirectory({ services: { fileSystem } }: DevDevice): Promise<void> {
+  return fileSystem.deleteDirectory(fileSystem.documentDirectoryUri + PHOTO_DIRECTORY);
+}
+
+async function deleteInstalledData(device: DevDevice): Promise<void> {
+  await device.closeSqlConnection();
   await deleteDatabaseAsync(DATABASE_NAME);
-  await fileSystem.deleteDirectory(fileSystem.documentDirectoryUri + PHOTO_DIRECTORY);
+  await deletePhotoDirectory(device);
 }
 
 /** The running app is not notified, so its lists keep recipes that no longer exist. */
@@ -44,6 +45,7 @@ export const DATA_ACTIONS: DevAction[] = [
     restartsApp: true,
   },
   { label: 'Delete recipes without a reload', run: deleteRecipeRows },
+  { label: 'Delete photo files', run: deletePhotoDirectory },
   { label: 'Restart the app', run: () => undefined, restartsApp: true },
   { label: 'Reinstall the app', run: deleteInstalledData, restartsApp: true },
 ];

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createBackupBytes, PASSPHRASE, snapshotStorage } from '@tests/support/backup-helpers';
+import { pauseAppStorage } from '@tests/support/pause-app-storage';
 import {
-  advanceTime,
   fillField,
   getControl,
   openTab,
@@ -9,7 +9,7 @@ import {
   pressControl,
   renderApp,
 } from '@tests/support/render-app';
-import { seedCollection } from '@tests/support/seed-collection';
+import { insertCookbook, seedCollection } from '@tests/support/seed-collection';
 import { listRecipeTitles, seedRecipe, seedRecipes } from '@tests/support/seed-recipes';
 import { createTestContext } from '@tests/support/test-device';
 
@@ -35,24 +35,13 @@ async function submitPassphrases(passphrase = PASSPHRASE, repetition = passphras
   await pressButton('Create backup');
 }
 
-/** Returns the function that resumes them. */
-function pauseFileWrites(device) {
-  let resumeWrites;
-  const resumed = new Promise((resolve) => (resumeWrites = resolve));
-  device.faults.beforeOperation = (operation) => (operation === 'fileWrite' ? resumed : undefined);
-  return () => {
-    resumeWrites();
-    return advanceTime();
-  };
-}
-
 async function createBackupFile(context) {
   await seedCollection(context);
   const [bytes] = await Promise.all([createBackupBytes(context), jest.advanceTimersByTimeAsync(500)]);
   return { name: 'mine.keepspoon', bytes };
 }
 
-/** The phone has the backup's three recipes and one more. */
+/** The device has the backup's three recipes and one more. */
 async function renderPickedBackup() {
   const { device, context } = await createTestContext();
   device.dialogs.documentAnswer = await createBackupFile(context);
@@ -89,11 +78,22 @@ describe('export', () => {
     ]);
   });
 
+  it('can be retried in the same format after a full disk', async () => {
+    const device = await renderExportScreen();
+    device.faults.isFileSystemFull = true;
+    await pressButton('Export JSON');
+    device.faults.isFileSystemFull = false;
+
+    await pressButton('Try again');
+
+    expect(device.dialogs.sharedFiles).toMatchObject([{ name: expect.stringMatching(/\.json$/) }]);
+  });
+
   it('shows the progress of a large export, which can be cancelled', async () => {
     const { device, context } = await createTestContext();
     await seedRecipes(context, Array(500).fill({}));
     await openExportScreen(device);
-    const resumeFileWrites = pauseFileWrites(device);
+    const resumeFileWrites = pauseAppStorage(device, 'fileWrite');
     await pressButton('Export JSON');
     expect(screen.getByText('Recipe 500 of 500')).toBeOnTheScreen();
 
@@ -135,7 +135,16 @@ describe('creating a backup', () => {
     await pressButton('Back');
 
     expect(screen.getByText(/^Last backup /)).toBeOnTheScreen();
-    expect([device.dialogs.savedFiles.length, device.listCacheFiles()]).toEqual([1, []]);
+  });
+
+  it('keeps no temporary copy of a saved backup', async () => {
+    const device = await renderExportScreen();
+    await submitPassphrases();
+
+    await pressButton('Save to…');
+
+    expect(device.dialogs.savedFiles).toHaveLength(1);
+    expect(device.listCacheFiles()).toEqual([]);
   });
 
   it('does not count a shared backup', async () => {
@@ -149,7 +158,7 @@ describe('creating a backup', () => {
     expect(device.dialogs.sharedFiles).toHaveLength(1);
   });
 
-  it('asks before it drops a backup that was neither saved nor shared', async () => {
+  it('asks before it deletes a backup that was neither saved nor shared', async () => {
     const device = await renderExportScreen();
     await submitPassphrases();
 
@@ -163,7 +172,7 @@ describe('creating a backup', () => {
 
   it('can be cancelled', async () => {
     const device = await renderExportScreen();
-    const resumeFileWrites = pauseFileWrites(device);
+    const resumeFileWrites = pauseAppStorage(device, 'fileWrite');
     await submitPassphrases();
 
     await pressButton('Cancel');
@@ -195,6 +204,28 @@ describe('restoring a backup', () => {
     expect(screen.getByText("Couldn't decrypt — check the passphrase")).toBeOnTheScreen();
     await pressButton('Back');
     expect(snapshotStorage(device)).toEqual(initialState);
+  });
+
+  it('offers the collection import for a file that is not a backup', async () => {
+    const device = await renderExportScreen();
+    device.dialogs.documentAnswer = { name: 'recipes.json', bytes: Buffer.from('{}') };
+    await pressButton('Restore backup');
+    await pressButton('Choose backup file');
+
+    await pressButton('Import a collection instead');
+
+    expect(getControl('button', 'Choose a file')).toBeVisible();
+  });
+
+  it('removes the first file from the screen when a second one is refused', async () => {
+    const { device } = await renderPickedBackup();
+    expect(screen.getByText('mine.keepspoon')).toBeOnTheScreen();
+    device.dialogs.documentAnswer = { name: 'list.txt', bytes: Buffer.from('eggs') };
+
+    await pressButton('Choose another file');
+
+    expect(screen.getByText(/isn’t a Keepspoon backup/)).toBeOnTheScreen();
+    expect(screen.queryByText('mine.keepspoon')).not.toBeOnTheScreen();
   });
 
   it('takes a corrected passphrase without a second pick', async () => {
@@ -237,6 +268,21 @@ describe('restoring a backup', () => {
     expect(await listRecipeTitles(context)).toEqual(['Köttbullar', 'Lemon Rice', 'Miso Soup']);
   });
 
+  it('counts the cookbooks that Replace removes from a collection without recipes', async () => {
+    const { device, context } = await createTestContext();
+    device.dialogs.documentAnswer = await createBackupFile((await createTestContext()).context);
+    await insertCookbook(context, 'Baking', []);
+    await openExportScreen(device);
+    await pressButton('Restore backup');
+    await pressButton('Choose backup file');
+    await openBackup();
+    await pressControl('radio', 'Replace');
+
+    await pressButton('Replace my library…');
+
+    expect(screen.getByText('Replace 1 empty cookbook?')).toBeOnTheScreen();
+  });
+
   it('fills the library from the first-run screen', async () => {
     const backupFile = await createBackupFile((await createTestContext()).context);
     const device = await renderApp();
@@ -247,7 +293,7 @@ describe('restoring a backup', () => {
     await pressButton('Choose backup file');
     await openBackup();
     await pressButton('Restore everything');
-    await pressButton('Go to library');
+    await pressButton('Go to Library');
 
     expect(screen.getByText('Köttbullar')).toBeOnTheScreen();
     expect(device.listCacheFiles()).toEqual([]);

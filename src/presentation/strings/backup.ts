@@ -46,7 +46,7 @@ export const backupStrings = {
   passphraseTitle: 'Choose a passphrase',
   passphraseWarning: 'Keepspoon doesn’t store it. If you lose the passphrase, the backup can’t be recovered.',
   passphrase: 'Passphrase',
-  passphrasePlaceholder: `At least ${PASSPHRASE_MIN_LENGTH} characters`,
+  passphrasePlaceholder: `${PASSPHRASE_MIN_LENGTH}+ characters`,
   repeatPassphrase: 'Repeat passphrase',
   passphrasesDiffer: 'The two passphrases don’t match',
   showPassphrase: 'Show passphrase',

@@ -7,13 +7,24 @@ const STOP_STRINGS = {
   stopMessage: 'If you leave now, your library stays as it was.',
 };
 
+/** A collection without recipes can still have empty cookbooks. */
+function formatLocalContent({ recipeCount, cookbookCount }: CollectionCounts): string {
+  return recipeCount > 0 ? formatCount(recipeCount, 'recipe') : formatCount(cookbookCount, 'empty cookbook');
+}
+
+function formatReplaceMessage(local: CollectionCounts, backup: CollectionCounts): string {
+  const relatedContent = local.recipeCount > 0 ? ', with all photos, cookbooks and planned meals,' : '';
+  return `This removes the ${formatLocalContent(local)} on this phone${relatedContent} and restores the backup’s ${formatCount(backup.recipeCount, 'recipe')}. It can’t be undone.`;
+}
+
 export const restoreStrings = {
   title: 'Restore backup',
   rowDetail: 'Merge with or replace your recipes',
   pickTitle: 'Bring your recipes back',
-  pickMessage:
-    'Choose a .keepspoon file and enter its passphrase. You’ll see what it holds before anything changes.',
+  pickMessage: 'Nothing changes until you confirm.',
+  steps: ['Choose your .keepspoon file.', 'Enter its passphrase.', 'See what it holds, then restore.'],
   pickFile: 'Choose backup file',
+  importInstead: 'Import a collection instead',
   fileSection: 'Backup file',
   changeFile: 'Choose another file',
   passphraseHint: 'The one you chose when you made this backup.',
@@ -37,10 +48,8 @@ export const restoreStrings = {
     },
   },
   submitToEmptyLibrary: 'Restore everything',
-  formatReplaceTitle: (local: CollectionCounts): string =>
-    `Replace ${formatCount(local.recipeCount, 'recipe')}?`,
-  formatReplaceMessage: (local: CollectionCounts, backup: CollectionCounts): string =>
-    `This removes the ${formatCount(local.recipeCount, 'recipe')} on this phone, with all photos, cookbooks and planned meals, and restores the backup’s ${formatCount(backup.recipeCount, 'recipe')}. It can’t be undone.`,
+  formatReplaceTitle: (local: CollectionCounts): string => `Replace ${formatLocalContent(local)}?`,
+  formatReplaceMessage,
   confirmReplace: 'Remove and replace',
   restoring: { title: 'Restoring your recipes', ...STOP_STRINGS },
   allAdded: { title: 'Backup restored', message: 'Your recipes are back in your library.' },
@@ -53,5 +62,5 @@ export const restoreStrings = {
   formatSkipped: (count: number): string => `${formatInteger(count)} skipped`,
   keptForLater:
     'Your cookbooks and meal plan are kept, and appear once you unlock the Cookbook Pack or restore your purchase.',
-  openLibrary: 'Go to library',
+  openLibrary: 'Go to Library',
 };

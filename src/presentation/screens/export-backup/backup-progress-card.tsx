@@ -1,10 +1,10 @@
 import type { BackupProgress } from '@application/backup/backup-progress';
 import { ProgressCard } from '@presentation/components/feedback/progress-card';
 import type { IconName } from '@presentation/components/media/icon';
+import { LeaveGuard } from '@presentation/components/sheets/leave-guard';
 import type { LongOperation } from '@presentation/hooks/use-long-operation';
 import { backupStrings } from '@presentation/strings/backup';
 import type { ReactNode } from 'react';
-import { LeaveGuard } from '@presentation/components/sheets/leave-guard';
 
 interface BackupProgressCardProps {
   icon: IconName;

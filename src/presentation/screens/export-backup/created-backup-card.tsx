@@ -7,6 +7,7 @@ import { Banner } from '@presentation/components/feedback/banner';
 import { showToast } from '@presentation/components/feedback/toast';
 import { Card } from '@presentation/components/layout/card';
 import { RowContent } from '@presentation/components/lists/row-content';
+import { LeaveGuard } from '@presentation/components/sheets/leave-guard';
 import { AppText } from '@presentation/components/text/app-text';
 import { playSuccessHaptic } from '@presentation/haptics';
 import { useAnnouncement } from '@presentation/hooks/use-announcement';
@@ -17,7 +18,6 @@ import { SPACING } from '@presentation/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountGrid } from './count-grid';
-import { LeaveGuard } from '@presentation/components/sheets/leave-guard';
 
 interface CreatedBackupCardProps {
   backup: CreatedBackup;
@@ -29,7 +29,7 @@ export function CreatedBackupCard({ backup, onSaved }: CreatedBackupCardProps): 
   const [isSaving, setIsSaving] = useState(false);
   const [isShared, setIsShared] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
-  useAnnouncement(backupStrings.ready);
+  useAnnouncement(isShared ? backupStrings.sharedHint : backupStrings.ready);
 
   function deleteBackup(): void {
     void deleteTemporaryDirectory(context, backup.directoryUri);

@@ -11,6 +11,7 @@ import { useAppContext } from '@presentation/hooks/use-app-context';
 import { useEntitlementGate } from '@presentation/hooks/use-entitlement-gate';
 import { useLongOperation } from '@presentation/hooks/use-long-operation';
 import { formatRecipeProgress } from '@presentation/strings/backup';
+import { commonStrings } from '@presentation/strings/common';
 import { exportStrings } from '@presentation/strings/export';
 import { describeFailure } from '@presentation/strings/failures';
 import { useNavigation } from '@react-navigation/native';
@@ -24,17 +25,26 @@ export function ExportSection({ isEmpty }: { isEmpty: boolean }): ReactNode {
   const navigation = useNavigation();
   const { isUnlocked, runWhenUnlocked } = useEntitlementGate();
   const { isRunning, progress, startOperation, cancelOperation } = useLongOperation<CountProgress>();
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const [failedExport, setFailedExport] = useState<{ format: ExportFormat; failure: Failure } | null>(null);
 
   async function exportCollection(format: ExportFormat): Promise<void> {
-    setFailure(null);
+    setFailedExport(null);
     const result = await startOperation((options) => shareCollection(context, format, options));
-    if (result.status === 'failed') setFailure(result.failure);
+    if (result.status === 'failed') setFailedExport({ format, failure: result.failure });
   }
 
   return (
     <Section label={exportStrings.exportSection}>
-      {failure !== null && <Banner tone="error" message={describeFailure(failure)} />}
+      {failedExport !== null && (
+        <Banner
+          tone="error"
+          message={describeFailure(failedExport.failure)}
+          action={{
+            label: commonStrings.tryAgain,
+            onPress: () => void exportCollection(failedExport.format),
+          }}
+        />
+      )}
       {isRunning && progress !== null && progress.totalCount >= PROGRESS_MIN_RECIPE_COUNT && (
         <ProgressCard
           icon="share-outline"

@@ -7,14 +7,18 @@ import { restoreStrings } from '@presentation/strings/restore';
 import { DURATIONS_MS, SPACING } from '@presentation/theme/tokens';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CountGrid } from '../export-backup/count-grid';
 
 const PREVIEW_PHOTO_COUNT = 4;
 const PREVIEW_TITLE_COUNT = 20;
 
+/** In a shorter window, the photos would push the restore modes out of the viewport. */
+const PHOTOS_MIN_WINDOW_HEIGHT = 720;
+
 /** Shows the date, the counts and the latest recipes, so that the user can recognize the backup. */
 export function BackupContents({ backup }: { backup: StagedBackup }): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
   const { collection, contentUri } = backup;
   const latestRecipes = [...collection.recipes].reverse();
   const photos = latestRecipes.flatMap((recipe) => recipe.photos[0] ?? []).slice(0, PREVIEW_PHOTO_COUNT);
@@ -22,19 +26,21 @@ export function BackupContents({ backup }: { backup: StagedBackup }): ReactNode 
 
   return (
     <Card>
-      <View style={styles.photos}>
-        {photos.map((photo) => (
-          <Image
-            key={photo.id}
-            source={{ uri: contentUri + getThumbnailFileUri(photo.fileUri) }}
-            // A cache would keep decrypted content after the staged files are deleted.
-            cachePolicy="none"
-            transition={DURATIONS_MS.imageFade}
-            accessibilityLabel=""
-            style={styles.photo}
-          />
-        ))}
-      </View>
+      {photos.length > 0 && height / fontScale >= PHOTOS_MIN_WINDOW_HEIGHT && (
+        <View style={styles.photos}>
+          {photos.map((photo) => (
+            <Image
+              key={photo.id}
+              source={{ uri: contentUri + getThumbnailFileUri(photo.fileUri) }}
+              // A cache would keep decrypted content after the staged files are deleted.
+              cachePolicy="none"
+              transition={DURATIONS_MS.imageFade}
+              accessibilityLabel=""
+              style={styles.photo}
+            />
+          ))}
+        </View>
+      )}
       <View style={styles.body}>
         <View style={styles.texts}>
           <AppText variant="cardTitle">{restoreStrings.formatCreatedAt(collection.exportedAt)}</AppText>
@@ -49,8 +55,8 @@ export function BackupContents({ backup }: { backup: StagedBackup }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  photos: { flexDirection: 'row', gap: 2 },
-  photo: { flex: 1, height: 104 },
+  photos: { width: '100%', aspectRatio: 3.4, flexDirection: 'row', gap: 2 },
+  photo: { flex: 1 },
   body: { gap: SPACING.md, padding: 14 },
   texts: { gap: SPACING.xs },
 });

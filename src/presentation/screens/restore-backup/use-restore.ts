@@ -18,7 +18,7 @@ type RestoreState =
 
 export interface Restore {
   state: RestoreState;
-  /** The failure of the last action, which left `state` as it was. */
+  /** The failure of the last action. */
   failure: Failure | null;
   operation: LongOperation<BackupProgress>;
   clearFailure: () => void;
@@ -50,12 +50,20 @@ export function useRestore(): Restore {
     if (result.status === 'ok') setState(createState(result.value));
   }
 
+  async function pickFile(): Promise<void> {
+    const result = await pickBackup(context);
+    if (result.status === 'cancelled') return;
+    setFailure(result.status === 'failed' ? result.failure : null);
+    // A failure must not appear beside the previous file, which is not its cause.
+    setState(result.status === 'ok' ? { status: 'picked', backup: result.value } : { status: 'idle' });
+  }
+
   return {
     state,
     failure,
     operation,
     clearFailure: () => setFailure(null),
-    pickFile: () => advanceState(pickBackup(context), (backup) => ({ status: 'picked', backup })),
+    pickFile,
     openBackup: (pickedBackup, passphrase) =>
       advanceState(
         operation.startOperation((options) => stageBackup(context, pickedBackup, passphrase, options)),
