@@ -1,6 +1,8 @@
 import { expect, test } from './support/app-fixture';
 import { writeClipboard } from './support/clipboard';
 
+const AUTOSAVE_DELAY_MS = 2000;
+
 test.describe('after a reload during the review of a shared page', () => {
   test.beforeEach(async ({ app, page }) => {
     await writeClipboard(page, `Lemon Rice\n${app.getFixtureUrl('/lemon-rice')}`);
@@ -18,7 +20,7 @@ test.describe('after a reload during the review of a shared page', () => {
     await expect(page.getByText('Cover', { exact: true })).toBeVisible();
   });
 
-  test('the draft is discarded after a question', async ({ app, page }) => {
+  test('the draft is discarded after a confirmation', async ({ app, page }) => {
     await app.pressButton('Discard draft');
     await app.checkState('draft-discard');
     await app.pressButton('Discard');
@@ -35,6 +37,21 @@ test.describe('after a reload during the review of a shared page', () => {
     await app.pressButton('Discard it and continue');
 
     await expect(app.getControl('textbox', 'Title')).toHaveValue('');
+  });
+
+  test('an edit whose recipe is deleted resumes as a new recipe', async ({ app, page }) => {
+    for (const name of ['Resume draft', 'Save', /^Edit/]) await app.pressButton(name);
+    await app.fillField('Title', 'Lime Rice');
+    await page.waitForTimeout(AUTOSAVE_DELAY_MS);
+    await page.reload();
+    await expect(page.getByText('Changes not saved yet')).toBeVisible();
+    await app.checkState('draft-of-saved-recipe');
+    for (const name of ['Lemon Rice', 'More', 'Delete recipe', 'Delete']) await app.pressButton(name);
+    await app.pressButton('Resume draft');
+
+    await expect(app.getControl('heading', 'New recipe')).toBeVisible();
+    await expect(app.getControl('textbox', 'Title')).toHaveValue('Lime Rice');
+    await app.checkState('draft-resumed-as-new');
   });
 });
 

@@ -1,8 +1,12 @@
-import { expect, test } from './support/app-fixture';
+import { expect, test, type AppDriver } from './support/app-fixture';
 import { dragWithLongPress, getField, getPicturePath, listRowTexts } from './support/editor-driver';
 import { installRenderRecorder } from './support/render-recorder';
 
 const PHOTO_PATHS = ['shakshuka', 'shakshuka-plated'].map(getPicturePath);
+
+function getPhotoUrl(app: AppDriver, photoName: string) {
+  return app.getControl('button', `Reorder ${photoName}`).locator('img').last().getAttribute('src');
+}
 
 test.describe('a new recipe', () => {
   test.beforeEach(({ app }) => app.pressButton('Manual'));
@@ -33,6 +37,9 @@ test.describe('a new recipe', () => {
     await expect(page.getByText('Recipe saved')).toBeHidden();
     await app.checkState('editor-filled');
     await app.fillField('Title', 'Green Shakshuka');
+    await app.pressButton('Close');
+    await app.checkState('editor-discard-changes');
+    await app.pressButton('Keep editing');
     await app.pressButton('Save');
     await app.pressButton('Back');
     await expect(page.getByTestId('recipe-card')).toHaveText([/Green Shakshuka/]);
@@ -42,8 +49,10 @@ test.describe('a new recipe', () => {
     await app.pressButton('Manual');
     await app.fillField('Title', 'green shakshuka');
     await expect(page.getByText('You already have a recipe with this title')).toBeVisible();
+    await getField(page, 'Add tag').click();
+    await expect(app.getControl('button', 'Use tag brunch')).toBeVisible();
     await expect(page.getByText('Recipe saved')).toBeHidden();
-    await app.checkState('editor-same-title');
+    await app.checkState('editor-duplicate-title');
   });
 
   test('splits and removes rows with paste, Return and Backspace', async ({ app, page }) => {
@@ -64,21 +73,36 @@ test.describe('a new recipe', () => {
 
   test('reorders rows and photos by dragging', async ({ app, page }) => {
     const getHandle = (name: string) => app.getControl('button', `Reorder ${name}`);
-    const getPhotoUrl = (name: string) => getHandle(name).locator('img').last().getAttribute('src');
     await app.pressButton('Add photos');
     await app.pickFiles('Choose from gallery', PHOTO_PATHS);
-    const secondPhotoUrl = await getPhotoUrl('photo 2');
+    const secondPhotoUrl = await getPhotoUrl(app, 'photo 2');
     await app.fillField('Ingredient 1', '1 egg\n2 figs\n3 limes');
 
     await dragWithLongPress(page, getHandle('ingredient 3'), getHandle('ingredient 1'));
     await expect.poll(() => listRowTexts(page, 'Ingredient')).toEqual(['3 limes', '1 egg', '2 figs']);
 
     await dragWithLongPress(page, getHandle('photo 2'), getHandle('cover photo'));
-    await expect.poll(() => getPhotoUrl('cover photo')).toBe(secondPhotoUrl);
+    await expect.poll(() => getPhotoUrl(app, 'cover photo')).toBe(secondPhotoUrl);
+  });
+
+  test('reorders steps and photos by tapping', async ({ app, page }) => {
+    await app.pressButton('Add photos');
+    await app.pickFiles('Choose from gallery', PHOTO_PATHS);
+    const secondPhotoUrl = await getPhotoUrl(app, 'photo 2');
+    await app.pressButton('Reorder photo 2');
+    await app.pressButton('Use as cover');
+    await expect.poll(() => getPhotoUrl(app, 'cover photo')).toBe(secondPhotoUrl);
+
+    await app.fillField('Step 1', 'Mix.\nServe.\nBake.\nCool.');
+    await app.pressButton('Reorder step 2');
+    await app.checkState('editor-reorder');
+    await app.pressButton('Move to bottom');
+    await expect.poll(() => listRowTexts(page, 'Step')).toEqual(['Mix.', 'Bake.', 'Cool.', 'Serve.']);
   });
 
   test('shows each error beside its field and scrolls to it', async ({ app, page }) => {
     await app.fillField('Servings', '1000');
+    await app.fillField('Add tag', 'the one we had on holiday in the mountains');
     await app.fillField('Ingredient 1', '1 egg\n'.repeat(12));
     await app.fillField('Source address', 'grandma');
     await getField(page, 'Source address').click();
@@ -88,9 +112,10 @@ test.describe('a new recipe', () => {
 
     await app.fillField('Title', 'Omelette');
     await app.fillField('Servings', '1,5');
+    await app.fillField('Add tag', 'holiday');
     await app.pressButton('Save');
     await expect(page.getByText('Enter a full web address')).toBeInViewport();
-    await app.checkState('editor-address-error');
+    await app.checkState('editor-url-error');
   });
 
   test('asks before it is discarded, and survives a restart until then', async ({ app, page }) => {
@@ -108,7 +133,7 @@ test.describe('a new recipe', () => {
     await expect(page.getByText('Plum Cake')).toBeHidden();
   });
 
-  test('is saved with its photo once a full disk has room again', async ({ app, page }) => {
+  test('is saved with its photo once a full disk has space again', async ({ app, page }) => {
     const failure = page.getByText('Not enough space; nothing was lost');
     await app.fillField('Title', 'Shakshuka');
     await app.runDevAction('Fill the disk');

@@ -87,6 +87,45 @@ test('denied camera access is explained', async ({ app, page }) => {
   await app.checkState('camera-denied');
 });
 
+test('a camera that fails to start offers a retry', async ({ app, page }) => {
+  await page.evaluate(() => {
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    // The permission request passes `video: true`; the preview passes constraints.
+    navigator.mediaDevices.getUserMedia = (constraints) =>
+      constraints.video === true
+        ? getUserMedia(constraints)
+        : Promise.reject(new DOMException('Device in use', 'NotReadableError'));
+  });
+  await app.pressButton('Take photos');
+  await expect(page.getByText('The camera didn’t start')).toBeVisible();
+  await app.checkState('camera-unavailable');
+
+  await page.evaluate(() => delete navigator.mediaDevices.getUserMedia);
+  await app.pressButton('Try again');
+  await expect(app.getControl('button', 'Take photo')).toBeEnabled();
+});
+
+test('a photo that is taken on a full disk is added once space is free', async ({ app, page }) => {
+  await app.runDevAction('Fill the disk');
+  await app.pressButton('Take photos');
+  await app.pressButton('Take photo');
+  await expect(app.getControl('button', 'Try again')).toBeVisible();
+  await app.checkState('camera-storage-full');
+
+  await app.runDevAction('Clear all faults');
+  await app.pressButton('Try again');
+  await app.pressButton('Done');
+  await expect(page.getByRole('img', { name: 'Source photo' })).toBeVisible();
+});
+
+test('denied gallery access is explained', async ({ app }) => {
+  await app.runDevAction('Deny photo access');
+  await app.pressButton('Choose from gallery');
+
+  await expect(app.getControl('button', 'Open Settings')).toBeVisible();
+  await app.checkState('photo-import-gallery-denied');
+});
+
 test('cancelling while the photos are stored leaves no draft', async ({ app, page }) => {
   await app.runDevAction('Pause file writes');
   await app.pickFiles('Choose from gallery', [CARD_FILE, CARD_FILE]);
@@ -101,11 +140,11 @@ test('cancelling while the photos are stored leaves no draft', async ({ app, pag
 
 test('an unreadable image does not lose the others', async ({ app, page }) => {
   await app.pickFiles('Choose from gallery', UNREADABLE_FILE);
-  await expect(page.getByText('1 picture couldn’t be read')).toBeVisible();
+  await expect(page.getByText('1 photo couldn’t be read')).toBeVisible();
   await app.checkState('photo-import-unreadable');
 
   await app.pickFiles('Choose from gallery', [UNREADABLE_FILE, CARD_FILE]);
   await expect(page.getByRole('img', { name: 'Source photo' })).toBeVisible();
-  await expect(page.getByText('1 picture couldn’t be read')).toBeVisible();
+  await expect(page.getByText('1 photo couldn’t be read')).toBeVisible();
   await app.checkState('editor-unreadable-image');
 });

@@ -52,12 +52,12 @@ test('a saved page is recognized behind a redirect', async ({ app, page }) => {
 test('a recipe whose image fails still arrives', async ({ app, page }) => {
   await importUrl(app, app.getFixtureUrl('/broken-image'));
 
-  await expect(page.getByText('Imported without its picture')).toBeVisible();
+  await expect(page.getByText('Imported without its photo')).toBeVisible();
   await expect(app.getControl('textbox', 'Title')).toHaveValue('Cucumber Salad');
   await app.checkState('web-import-without-image');
 });
 
-test('a recipe that is imported on a full disk saves once there is room', async ({ app, page }) => {
+test('a recipe that is imported on a full disk saves once space is free', async ({ app, page }) => {
   await app.runDevAction('Fill the disk');
   await importUrl(app, app.getFixtureUrl('/lemon-rice'));
   await expect(page.getByText('Not enough space; nothing was lost')).toBeVisible();
@@ -118,6 +118,6 @@ test('progress shows while the image is stored', async ({ app, page }) => {
   await app.runDevAction('Pause file writes');
   await importUrl(app, app.getFixtureUrl('/lemon-rice'));
 
-  await expect(page.getByRole('progressbar', { name: 'Getting the picture' })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Getting the photo' })).toBeVisible();
   await app.checkState('web-import-progress');
 });

@@ -73,19 +73,19 @@ describe('web import', () => {
     expect(screen.getByLabelText('Ingredient 1')).toHaveDisplayValue('2 cups rice');
   });
 
-  it('reports a full disk and still fills the editor', async () => {
+  it('fills the editor without the image when the disk is full', async () => {
     serveRecipePage(device);
     await renderApp(device);
     device.faults.isFileSystemFull = true;
     await importUrl(PAGE_URL);
 
     expect(
-      screen.getByText('Not enough space; nothing was lost. Imported without its picture.'),
+      screen.getByText('Not enough space; nothing was lost. Imported without its photo.'),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lemon Rice');
   });
 
-  it('keeps the URL and shows no failure after Cancel', async () => {
+  it('returns to the filled form after Cancel', async () => {
     device.http.answersByUrl.set(PAGE_URL, 'pending');
     await renderApp(device);
     await importUrl(PAGE_URL);
@@ -128,7 +128,7 @@ describe('web import', () => {
 });
 
 describe('paste import', () => {
-  const getTextBox = () => screen.getByLabelText('Recipe text');
+  const getTextInput = () => screen.getByLabelText('Recipe text');
 
   async function pasteFromClipboard(text: string) {
     device.dialogs.clipboardText = text;
@@ -156,7 +156,7 @@ describe('paste import', () => {
   it('appends the clipboard to the text that is already there', async () => {
     await fillField('Recipe text', 'Lemon Rice');
     await pasteFromClipboard('2 cups rice');
-    expect(getTextBox()).toHaveProp('value', 'Lemon Rice\n\n2 cups rice');
+    expect(getTextInput()).toHaveProp('value', 'Lemon Rice\n\n2 cups rice');
   });
 
   it('reports an empty or denied clipboard', async () => {
@@ -164,7 +164,7 @@ describe('paste import', () => {
     expect(screen.getByText(/^Nothing to paste/)).toBeOnTheScreen();
   });
 
-  it('asks for text when the box is blank', async () => {
+  it('asks for text when the input is blank', async () => {
     await fillField('Recipe text', ' \n');
     await pressButton('Parse');
     expect(screen.getByText('Paste or type a recipe first')).toBeOnTheScreen();
@@ -173,12 +173,12 @@ describe('paste import', () => {
   it.each([
     ['typed', (text: string) => fillField('Recipe text', text)],
     ['clipboard', pasteFromClipboard],
-  ])('refuses %s text over the limit and keeps the earlier text', async (_, enterText) => {
+  ])('refuses %s text over the limit without changing the input', async (_, enterText) => {
     await fillField('Recipe text', 'Lemon Rice');
     await enterText('a'.repeat(PASTED_TEXT_MAX_LENGTH + 1));
 
     expect(screen.getByText(/more than 200,000 characters/)).toBeOnTheScreen();
-    expect(getTextBox()).toHaveDisplayValue('Lemon Rice');
+    expect(getTextInput()).toHaveDisplayValue('Lemon Rice');
   });
 
   it('offers web import for a bare URL', async () => {
@@ -192,7 +192,7 @@ describe('paste import', () => {
     await fillField('Recipe text', 'Lemon Rice');
     await pressButton('Close');
     await pressButton('Keep editing');
-    expect(getTextBox()).toHaveDisplayValue('Lemon Rice');
+    expect(getTextInput()).toHaveDisplayValue('Lemon Rice');
   });
 
   it('closes when the user discards the text', async () => {

@@ -1,27 +1,23 @@
 import { discardDraft } from '@application/drafts/discard-draft';
+import type { RecipeDraft } from '@domain/drafts/recipe-draft';
 import { Button } from '@presentation/components/buttons/button';
 import { Card } from '@presentation/components/layout/card';
 import { useAppContext } from '@presentation/hooks/use-app-context';
 import { unfinishedDraftStrings } from '@presentation/strings/capture';
 import { SPACING } from '@presentation/theme/tokens';
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { DraftSummary } from './draft-summary';
 import { RecipeChoiceSheet } from './recipe-choice-sheet';
+import { useResumableDraft } from './use-resumable-draft';
 import { useResumeDraft } from './use-resume-draft';
 
 const ACTIONS_WIDTH = 240;
 
-/** Offers to resume or discard a dirty draft, such as the one that was open when the app was killed. */
-export function DraftBanner(): ReactNode {
+function DraftCard({ draft }: { draft: RecipeDraft }): ReactNode {
   const context = useAppContext();
   const openDraft = useResumeDraft();
   const { fontScale } = useWindowDimensions();
-  const isFocused = useIsFocused();
-  // Under the editor the selection stays null, so that typing does not render this component.
-  const draft = useStore(context.stores.draft, (state) => (isFocused ? state.draft : null));
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDiscard(): Promise<void> {
@@ -29,7 +25,6 @@ export function DraftBanner(): ReactNode {
     return discardDraft(context);
   }
 
-  if (!draft?.isDirty) return null;
   return (
     <Card isHighlighted style={styles.card}>
       <View style={styles.summary}>
@@ -66,6 +61,12 @@ export function DraftBanner(): ReactNode {
       )}
     </Card>
   );
+}
+
+/** Offers to resume or discard a dirty draft, such as the one that was open when the app was killed. */
+export function DraftBanner(): ReactNode {
+  const draft = useResumableDraft();
+  return draft && <DraftCard draft={draft} />;
 }
 
 const styles = StyleSheet.create({

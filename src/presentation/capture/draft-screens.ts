@@ -10,11 +10,15 @@ const DRAFT_ROUTE_NAMES: readonly string[] = [
   'Camera',
 ] satisfies (keyof RootStackParamList)[];
 
-/** Counts the lowest draft screen and every screen above it. */
+/** Returns `routes` without the lowest draft screen and every screen above it. */
+export function removeDraftRoutes<Route extends { name: string }>(routes: readonly Route[]): Route[] {
+  const firstIndex = routes.findIndex((route) => DRAFT_ROUTE_NAMES.includes(route.name));
+  return routes.slice(0, firstIndex === -1 ? undefined : firstIndex);
+}
+
 export function countDraftScreens(navigation: RootNavigation): number {
   const routes = navigation.getRootState()?.routes ?? [];
-  const firstIndex = routes.findIndex((route) => DRAFT_ROUTE_NAMES.includes(route.name));
-  return firstIndex === -1 ? 0 : routes.length - firstIndex;
+  return routes.length - removeDraftRoutes(routes).length;
 }
 
 export function closeDraftScreens(navigation: RootNavigation): void {

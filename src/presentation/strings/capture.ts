@@ -18,6 +18,7 @@ export const unfinishedDraftStrings = {
   },
   resume: 'Resume',
   resumeDraft: 'Resume draft',
+  resumedAsNewRecipe: 'Opened as a new recipe, since the original was changed or deleted',
   discard: 'Discard',
   discardDraft: 'Discard draft',
   discardTitle: 'Discard this draft?',

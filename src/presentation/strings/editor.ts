@@ -10,7 +10,7 @@ export const editorStrings = {
   titlePlaceholder: 'Recipe title',
   titleMissing: 'Give your recipe a title',
   titleTooLong: `A title can have up to ${RECIPE_TITLE_MAX_LENGTH} characters`,
-  sameTitle: 'You already have a recipe with this title',
+  duplicateTitle: 'You already have a recipe with this title',
 
   servings: 'Servings',
   servingsPlaceholder: '–',
@@ -34,10 +34,6 @@ export const editorStrings = {
   },
   formatPlainTextLabel: (listLabel: string): string => `${listLabel}, one per line`,
   formatRemoveLabel: (itemLabel: string): string => `Remove ${itemLabel.toLowerCase()}`,
-  formatReorderLabel: (itemLabel: string): string => `Reorder ${itemLabel.toLowerCase()}`,
-  moveEarlier: 'Move earlier',
-  moveLater: 'Move later',
-  formatMoved: (position: number): string => `Moved to position ${position}`,
 
   notes: 'Notes',
   notesPlaceholder: 'Anything worth remembering',

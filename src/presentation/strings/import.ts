@@ -24,7 +24,7 @@ export const pasteImportStrings = {
   formatSourceIntroduction: (hostName: string): string =>
     `Copy the recipe from ${hostName} and paste it here. The address is kept as its source.`,
   textLabel: 'Recipe text',
-  textPlaceholder: 'Title\n\nIngredients, one to a line\n\nSteps',
+  textPlaceholder: 'Title\n\nIngredients, one per line\n\nSteps',
   pasteFromClipboard: 'Paste from clipboard',
   parse: 'Parse',
   pageUrlFound: 'That’s a web address. Keepspoon can get the recipe from the page.',
@@ -51,10 +51,10 @@ export const webImportStrings = {
     'Come back here and tap Paste.',
   ],
   shareTip: 'Or tap Share and choose Keepspoon.',
-  stages: { page: 'Reading the page', image: 'Getting the picture' },
+  stages: { page: 'Reading the page', image: 'Getting the photo' },
   formatStageDetail: (stageNumber: number, stageCount: number, hostName: string): string =>
     `Step ${stageNumber} of ${stageCount} · ${hostName}`,
-  imageMissing: 'Imported without its picture',
+  imageMissing: 'Imported without its photo',
   alreadySavedTitle: 'Already in your library',
   alreadySavedMessage: 'You’ve saved a recipe from this page before.',
   openRecipe: 'Open recipe',

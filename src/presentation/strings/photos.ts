@@ -9,14 +9,14 @@ export const photoStrings = {
   adding: 'Adding photo',
   notAdded: 'Photo not added yet',
   formatUnreadable: (count: number): string =>
-    `${formatCount(count, 'picture')} couldn’t be read. Try another copy, or a screenshot.`,
+    `${formatCount(count, 'photo')} couldn’t be read. Try another copy, or a screenshot.`,
   dismiss: 'Dismiss',
 
   takePhotos: 'Take photos',
   takePhotosDetail: 'One, or several in a row',
   choosePhotos: 'Choose from gallery',
   choosePhotosDetail: 'Your photos and screenshots',
-  galleryDenied: 'Keepspoon needs photo access to add the pictures you choose. You can allow it in Settings.',
+  galleryDenied: 'Keepspoon needs gallery access to add the photos you choose. You can allow it in Settings.',
   openSettings: 'Open Settings',
 };
 

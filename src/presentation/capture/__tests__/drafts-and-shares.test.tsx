@@ -1,4 +1,6 @@
-import { startNewDraft } from '@application/drafts/start-draft';
+import { persistDraft } from '@application/drafts/persist-draft';
+import { startEditDraft, startNewDraft } from '@application/drafts/start-draft';
+import { updateDraft } from '@application/drafts/update-draft';
 import { createFakeImage } from '@dev/fakes/fake-image-encoder';
 import type { IncomingShare } from '@domain/device/sharing';
 import { parseRecipeText, PASTED_TEXT_MAX_LENGTH } from '@domain/import/parse-recipe-text';
@@ -12,7 +14,7 @@ import {
   renderApp,
   restartApp,
 } from '@tests/support/render-app';
-import { seedPhoto } from '@tests/support/seed-recipes';
+import { seedPhoto, seedRecipe } from '@tests/support/seed-recipes';
 import { createTestDevice, type TestDevice } from '@tests/support/test-device';
 
 const FIRST_RUN_TITLE = 'No recipes yet — add your first';
@@ -71,7 +73,7 @@ describe('with a persisted draft', () => {
     });
   });
 
-  it('discarding it from the library removes it and its photo', async () => {
+  it('discarding it from the library removes it with its photo', async () => {
     await renderApp(device);
     await pressButton('Discard draft');
     await pressButton('Discard');
@@ -83,7 +85,7 @@ describe('with a persisted draft', () => {
   it.each([
     ['Resume draft', 'Plum Cake'],
     ['Discard it and continue', ''],
-  ])('starting another recipe asks, and "%s" opens the title %j', async (choice, expectedTitle) => {
+  ])('choosing "%s" when another recipe is started opens the title %j', async (choice, expectedTitle) => {
     await renderApp(device);
     await pressButton('Manual');
     await pressButton(choice);
@@ -98,6 +100,36 @@ describe('with a persisted draft', () => {
     await advanceTime();
 
     expect(getPastedText()).toBe(SHARED_TEXT);
+  });
+});
+
+describe('with a persisted draft of a saved recipe', () => {
+  beforeEach(async () => {
+    const context = await device.openContext();
+    await startEditDraft(context, await seedRecipe(context));
+    updateDraft(context, { title: 'Lime Rice' });
+    await persistDraft(context);
+    await renderApp(device);
+  });
+
+  it('the library keeps its banner while another screen covers it', async () => {
+    await pressButton('Lemon Rice');
+
+    expect(screen.getByText('Lime Rice', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('it resumes as an edit without a toast', async () => {
+    await pressButton('Resume draft');
+
+    expect(screen.getByText('Edit recipe')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Opened as a new recipe/)).toBeNull();
+  });
+
+  it('a toast says that it resumes as a new recipe once the original is deleted', async () => {
+    for (const name of ['Lemon Rice', 'More', 'Delete recipe', 'Delete']) await pressButton(name);
+    await pressButton('Resume draft');
+
+    expect(screen.getByText(/^Opened as a new recipe/)).toBeOnTheScreen();
   });
 });
 
@@ -153,7 +185,7 @@ describe('a share into the running app', () => {
     expect(device.selectRows('SELECT title FROM recipes')).toEqual([{ title: 'Plum Cake' }]);
   });
 
-  it('takes over the editor once its draft is discarded', async () => {
+  it('replaces the editor once its draft is discarded', async () => {
     await typeManualTitle('Plum Cake');
     await shareText(PAGE_URL);
     await pressButton('Discard it and continue');
@@ -186,7 +218,7 @@ describe('a share into the running app', () => {
     expect(getPastedText()).toBe('Plum Cake');
   });
 
-  it('stops a running web import and keeps its URL', async () => {
+  it('cancels a running web import without clearing its URL', async () => {
     device.http.answersByUrl.set(PAGE_URL, 'pending');
     await shareText(PAGE_URL);
     await shareText(SHARED_TEXT);

@@ -13,10 +13,10 @@ import { View } from 'react-native';
 
 interface CameraControlsProps {
   takenCount: number;
-  /** Null until the first picture is stored. */
+  /** Null until the first photo is stored. */
   lastFileUri: string | null;
   isReady: boolean;
-  /** Closing the camera during a capture would lose that picture. */
+  /** Closing the camera during a capture would lose that photo. */
   isCapturing: boolean;
   onShutter: () => void;
 }

@@ -1,5 +1,6 @@
 import { addDraftPhotos } from '@application/drafts/draft-photos';
 import { attemptWrite } from '@application/storage/attempt-write';
+import { ImageFailures } from '@presentation/capture/image-failures';
 import { IconButton } from '@presentation/components/buttons/icon-button';
 import { showResultToast } from '@presentation/components/feedback/toast';
 import { AppText } from '@presentation/components/text/app-text';
@@ -17,7 +18,6 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { ImageFailures } from '../photo-import/image-failures';
 import { CameraControls } from './camera-controls';
 
 interface ViewfinderProps {
@@ -26,7 +26,7 @@ interface ViewfinderProps {
   onMountError: () => void;
 }
 
-/** Stays open for several pictures in a row. Each is stored in the background while the next is taken. */
+/** Stays open for several photos in a row. Each is stored in the background while the next is taken. */
 export function Viewfinder({ isSource, hasPermission, onMountError }: ViewfinderProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -43,10 +43,10 @@ export function Viewfinder({ isSource, hasPermission, onMountError }: Viewfinder
     const camera = cameraRef.current;
     if (camera === null) return;
     playImpactHaptic();
-    const picture = await attemptWrite(context, () => camera.takePictureAsync());
-    if (picture.status === 'failed') return showResultToast(picture);
+    const capture = await attemptWrite(context, () => camera.takePictureAsync());
+    if (capture.status === 'failed') return showResultToast(capture);
     setTakenCount((count) => count + 1);
-    void addDraftPhotos(context, [picture.value.uri], { isSource });
+    void addDraftPhotos(context, [capture.value.uri], { isSource });
   });
 
   return (

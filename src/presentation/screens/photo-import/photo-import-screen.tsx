@@ -1,3 +1,5 @@
+import { ImageFailures } from '@presentation/capture/image-failures';
+import { PhotoSourceOptions } from '@presentation/capture/photo-source-options';
 import { ProgressCard } from '@presentation/components/feedback/progress-card';
 import { BarHeader } from '@presentation/components/layout/bar-header';
 import { Screen } from '@presentation/components/layout/screen';
@@ -9,8 +11,6 @@ import { SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardIllustration } from './card-illustration';
-import { ImageFailures } from './image-failures';
-import { PhotoSourceOptions } from './photo-source-options';
 import { usePhotoImport } from './use-photo-import';
 
 export function PhotoImportScreen(screenProps: RootScreenProps<'PhotoImport'>): ReactNode {

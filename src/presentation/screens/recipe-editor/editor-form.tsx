@@ -77,7 +77,7 @@ function SourceUrlField(): ReactNode {
 export function EditorForm(): ReactNode {
   const { scrollRef, contentRef } = useEditor();
   const insets = useSafeAreaInsets();
-  // Little room is left between a source photo and the keyboard, so the text to transcribe comes first.
+  // There is little space between a source photo and the keyboard, so the text to transcribe comes first.
   const isTextFirst = useDraftState(({ draft }) => draft.sourceKind === 'photo');
   const details = (
     <RowGroup>

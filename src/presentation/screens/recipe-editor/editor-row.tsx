@@ -6,11 +6,11 @@ import { FlagMarker } from '@presentation/components/recipes/flag-marker';
 import { StepNumber } from '@presentation/components/recipes/step-number';
 import { editorStrings } from '@presentation/strings/editor';
 import { createThemedStyles } from '@presentation/theme/theme';
-import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
+import { RADII, SPACING } from '@presentation/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useDraftState } from './editor-context';
-import { ReorderHandle } from './reorder-grid';
+import { ReorderHandle } from './reorder-handle';
 import { RowInput } from './row-input';
 import type { RowActions } from './use-row-actions';
 
@@ -20,25 +20,31 @@ interface EditorRowProps {
   field: RowField;
   rowKey: string;
   index: number;
-  isLast: boolean;
+  isOnlyRow: boolean;
   /** Null for a heading. */
   rowNumber: number | null;
   actions: RowActions;
 }
 
-export function EditorRow({ field, rowKey, index, isLast, rowNumber, actions }: EditorRowProps): ReactNode {
+export function EditorRow({
+  field,
+  rowKey,
+  index,
+  isOnlyRow,
+  rowNumber,
+  actions,
+}: EditorRowProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  // The grid unmounts a removed row one commit after the draft has lost it.
+  // The grid unmounts a removed row one commit after it is removed from the draft.
   const text = useDraftState(({ draft }) => draft[field].find((row) => row.key === rowKey)?.text ?? '');
   const [isFocused, setIsFocused] = useState(false);
 
   const strings = editorStrings[field];
   const label = strings.formatRowLabel(rowNumber);
   const isStep = field === 'steps';
-  const isNumbered = isStep && rowNumber !== null;
   const isFlagged = !isStep && !isFocused && isFlaggedLine(text);
-  const isOnlyBlankRow = index === 0 && isLast && text === '';
+  const isOnlyBlankRow = isOnlyRow && text === '';
   // With this basis the marker stays beside a short line and wraps below a long one.
   const flexBasis = isFlagged ? text.length * AVERAGE_CHARACTER_WIDTH * fontScale : '100%';
 
@@ -46,15 +52,9 @@ export function EditorRow({ field, rowKey, index, isLast, rowNumber, actions }: 
     <View
       style={[styles.row, isStep ? styles.card : index > 0 && styles.divided, isFocused && styles.focused]}
     >
-      <ReorderHandle
-        itemLabel={label}
-        index={index}
-        isLast={isLast}
-        onMove={actions.moveRow}
-        style={[styles.handle, isStep && styles.stepHandle, isNumbered && styles.numberedHandle]}
-      >
-        {isNumbered && <StepNumber value={rowNumber} />}
+      <ReorderHandle itemLabel={label} index={index} style={styles.handle}>
         <Icon name="reorder-two-outline" size={20} color="textSecondary" />
+        {isStep && rowNumber !== null && <StepNumber value={rowNumber} />}
       </ReorderHandle>
       <View style={[styles.content, isOnlyBlankRow && styles.blankContent]}>
         <RowInput
@@ -67,7 +67,7 @@ export function EditorRow({ field, rowKey, index, isLast, rowNumber, actions }: 
           autoCapitalize={isStep ? 'sentences' : 'none'}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, isNumbered && styles.numberedInput, { flexBasis }]}
+          style={[styles.input, isStep && styles.stepInput, { flexBasis }]}
         />
         {isFlagged && (
           <View style={styles.marker}>
@@ -96,9 +96,13 @@ const useStyles = createThemedStyles((colors) => ({
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   card: { borderWidth: 1, borderColor: colors.divider, borderRadius: RADII.card },
   focused: { backgroundColor: colors.primaryContainer },
-  handle: { width: SIZES.touchTarget, minHeight: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  stepHandle: { width: SIZES.row },
-  numberedHandle: { gap: 2, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  handle: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+  },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
   blankContent: { paddingEnd: SPACING.md },
   input: {
@@ -109,7 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: 13,
     textAlignVertical: 'top',
   },
-  numberedInput: { minHeight: 68 },
+  stepInput: { paddingTop: 11, paddingBottom: 12 },
   marker: { maxWidth: '100%', marginTop: -SPACING.sm, marginBottom: SPACING.md, pointerEvents: 'none' },
   remove: { minHeight: ROW_HEIGHT },
 }));

@@ -1,5 +1,6 @@
 import { updateDraft } from '@application/drafts/update-draft';
 import { moveItem } from '@domain/drafts/move-item';
+import { PhotoSourceOptions } from '@presentation/capture/photo-source-options';
 import { Sheet } from '@presentation/components/sheets/sheet';
 import { useAppContext } from '@presentation/hooks/use-app-context';
 import { photoStrings } from '@presentation/strings/photos';
@@ -7,7 +8,6 @@ import { SIZES, SPACING } from '@presentation/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { PhotoSourceOptions } from '../photo-import/photo-source-options';
 import { useDraftState } from './editor-context';
 import { AddPhotosTile, PhotoTile, QueuedImageTile } from './photo-tiles';
 import { ReorderGrid } from './reorder-grid';
@@ -34,7 +34,9 @@ export function PhotoGrid(): ReactNode {
         <AddPhotosTile text={photoStrings.addPhotos} onPress={openSheet} />
       ) : (
         <ReorderGrid<(typeof images)[number] | typeof ADD_TILE>
+          layout="photoGrid"
           data={[...images, ADD_TILE]}
+          itemCount={photos.length}
           keyExtractor={(item) => (item === ADD_TILE ? item : item.id)}
           columns={width >= SIZES.contentMaxWidth ? 5 : 3}
           rowGap={SPACING.sm}
@@ -49,7 +51,7 @@ export function PhotoGrid(): ReactNode {
               );
             }
             return 'fileUri' in item ? (
-              <PhotoTile photo={item} index={index} isLast={index === photos.length - 1} onMove={movePhoto} />
+              <PhotoTile photo={item} index={index} />
             ) : (
               <Sortable.Handle mode="fixed-order">
                 <QueuedImageTile image={item} index={index} />

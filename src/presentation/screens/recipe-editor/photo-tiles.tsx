@@ -14,7 +14,7 @@ import { RADII, SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PhotoLabel } from './photo-label';
-import { ReorderHandle, type MoveHandler } from './reorder-grid';
+import { ReorderHandle } from './reorder-handle';
 
 function RemoveButton({ id, index }: { id: string; index: number }): ReactNode {
   const styles = useStyles();
@@ -31,22 +31,13 @@ function RemoveButton({ id, index }: { id: string; index: number }): ReactNode {
   );
 }
 
-interface PhotoTileProps {
-  photo: Photo;
-  index: number;
-  isLast: boolean;
-  onMove: MoveHandler;
-}
-
-export function PhotoTile({ photo, index, isLast, onMove }: PhotoTileProps): ReactNode {
+export function PhotoTile({ photo, index }: { photo: Photo; index: number }): ReactNode {
   const styles = useStyles();
   return (
     <View>
       <ReorderHandle
         itemLabel={photoStrings.formatPhotoLabel(index + 1)}
         index={index}
-        isLast={isLast}
-        onMove={onMove}
         style={[styles.tile, styles.photo]}
       >
         <Thumbnail fileUri={photo.fileUri} style={[StyleSheet.absoluteFill, styles.thumbnail]} />

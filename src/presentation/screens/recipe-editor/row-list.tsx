@@ -35,7 +35,9 @@ function DraggableRows({ field }: { field: RowField }): ReactNode {
     <Section label={strings.label} count={filledRowCount > 0 ? filledRowCount : undefined}>
       <Frame onLayout={actions.handleListLayout}>
         <ReorderGrid
+          layout="list"
           data={rowKeys}
+          itemCount={rowKeys.length}
           rowGap={isOneCard ? 0 : SPACING.sm}
           activeItemScale={isOneCard ? 1 : 1.02}
           overDrag={isOneCard ? 'none' : 'vertical'}
@@ -46,7 +48,7 @@ function DraggableRows({ field }: { field: RowField }): ReactNode {
               field={field}
               rowKey={rowKey}
               index={index}
-              isLast={index === rowKeys.length - 1}
+              isOnlyRow={rowKeys.length === 1}
               rowNumber={rowNumbers[index] ?? null}
               actions={actions}
             />

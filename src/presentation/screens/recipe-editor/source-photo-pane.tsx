@@ -18,7 +18,7 @@ const SYSTEM_UI_HEIGHT = 300;
 const HEADER_HEIGHT = 64;
 const MIN_PANE_HEIGHT = 120;
 
-/** The photo takes half the room above the keyboard, and less where large text makes the rows taller. */
+/** The photo takes half the height above the keyboard, and less where large text makes the rows taller. */
 function getPaneHeight(windowHeight: number, fontScale: number): number {
   const freeHeight = windowHeight - SYSTEM_UI_HEIGHT - HEADER_HEIGHT;
   return Math.max(MIN_PANE_HEIGHT, Math.round(freeHeight / (1 + Math.max(1, fontScale))));

@@ -14,20 +14,20 @@ import { View } from 'react-native';
 import { useDraftState } from './editor-context';
 import { FieldAnchor, useHasFieldError } from './field-anchor';
 
-function SameTitleNotice({ title }: { title: string }): ReactNode {
+function DuplicateTitleHint({ title }: { title: string }): ReactNode {
   const styles = useStyles();
   const recipeId = useDraftState(({ draft }) => draft.recipeId);
   const otherRecipe = useCollectionQuery(['recipeByTitle', title, recipeId], ({ recipes }) =>
     recipes.findByTitle(title, recipeId),
   );
-  useAnnouncement(otherRecipe ? editorStrings.sameTitle : null);
+  useAnnouncement(otherRecipe ? editorStrings.duplicateTitle : null);
 
   if (!otherRecipe) return null;
   return (
-    <View style={styles.notice}>
+    <View style={styles.hint}>
       <Icon name="information-circle-outline" size={17} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary" style={styles.noticeText}>
-        {editorStrings.sameTitle}
+      <AppText variant="caption" color="textSecondary" style={styles.hintText}>
+        {editorStrings.duplicateTitle}
       </AppText>
     </View>
   );
@@ -58,7 +58,7 @@ export function TitleField(): ReactNode {
         style={[styles.input, isFocused && styles.focused, hasError && styles.invalid]}
       />
       {hasError && <FieldError message={isBlank ? editorStrings.titleMissing : editorStrings.titleTooLong} />}
-      {!isBlank && <SameTitleNotice title={title} />}
+      {!isBlank && <DuplicateTitleHint title={title} />}
     </FieldAnchor>
   );
 }
@@ -75,6 +75,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   focused: { borderBottomColor: colors.primary },
   invalid: { borderBottomColor: colors.error },
-  notice: { flexDirection: 'row', gap: SPACING.xs },
-  noticeText: { flex: 1 },
+  hint: { flexDirection: 'row', gap: SPACING.xs },
+  hintText: { flex: 1 },
 }));

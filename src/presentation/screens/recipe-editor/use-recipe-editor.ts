@@ -1,6 +1,7 @@
 import { saveDraftAsRecipe } from '@application/drafts/save-draft-as-recipe';
 import type { InvalidDraft } from '@domain/drafts/validate-draft';
 import type { StorageFailure } from '@domain/failure';
+import { removeDraftRoutes } from '@presentation/capture/draft-screens';
 import { showToast } from '@presentation/components/feedback/toast';
 import { playSuccessHaptic } from '@presentation/haptics';
 import { useAppContext } from '@presentation/hooks/use-app-context';
@@ -29,8 +30,7 @@ function createExitAction(
   state: StackNavigationState<RootStackParamList>,
   savedRecipeId: string | null,
 ): NavigationAction {
-  const firstIndex = state.routes.findIndex(({ name }) => name === 'RecipeEditor' || name === 'PhotoImport');
-  const routes = state.routes.slice(0, firstIndex === -1 ? undefined : firstIndex);
+  const routes = removeDraftRoutes(state.routes);
   const topParams = routes.at(-1)?.params ?? {};
   const isDetailOnTop = 'recipeId' in topParams && topParams.recipeId === savedRecipeId;
   if (savedRecipeId !== null && !isDetailOnTop) {
@@ -49,7 +49,7 @@ export function useRecipeEditor(): RecipeEditor {
   const isFinished = !hasDraft && saveState.status !== 'saving';
   const savedRecipeId = saveState.status === 'ok' ? saveState.value : null;
 
-  // An effect, because LeaveGuard must render without the draft before it lets the screen go.
+  // An effect, because DiscardGuard prevents the removal until it has rendered without the draft.
   useEffect(() => {
     if (isFinished) navigation.dispatch((state) => createExitAction(state, savedRecipeId));
   }, [isFinished, savedRecipeId, navigation]);

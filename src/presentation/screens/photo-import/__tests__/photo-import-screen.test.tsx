@@ -26,16 +26,26 @@ function sendCameraEvent(eventName: 'cameraReady' | 'mountError') {
   return fireEvent(nativeView, eventName, { nativeEvent: {} });
 }
 
-test('a title and a photo are enough to save, and Back then leads to the library', async () => {
+async function saveScreenshotWithTitle(title: string) {
   const device = await openPhotoImport();
   device.dialogs.galleryAnswer = [createFakeImage('screenshot', { width: 1080, height: 9000 })];
-
   await pressButton('Choose from gallery');
-  await fillField('Title', 'Scones');
+  await fillField('Title', title);
   await pressButton('Save');
+  return device;
+}
+
+test('Back leads from the saved recipe to the library', async () => {
+  await saveScreenshotWithTitle('Scones');
+
   await pressButton('Back');
 
   expect(listCardTitles()).toEqual(['Scones']);
+});
+
+test('a source photo with a title is enough to save', async () => {
+  const device = await saveScreenshotWithTitle('Scones');
+
   expect(device.selectRows('SELECT source_kind, is_source, height FROM recipes, photos')).toEqual([
     { source_kind: 'photo', is_source: 1, height: 9000 },
   ]);
@@ -59,31 +69,45 @@ test('cancelling shared images while they are stored leaves no draft and no file
   expect(device.selectRows('SELECT * FROM draft')).toEqual([]);
 });
 
-test('several pictures in a row become source photos, and their originals are deleted', async () => {
+async function takeTwoPhotos() {
   const device = await openCamera({ granted: true });
   jest.spyOn(CameraView.prototype, 'takePictureAsync').mockImplementation(async () => ({
     uri: await writeCameraImage(device.services, device.services.random.createUuid()),
   }));
   await sendCameraEvent('cameraReady');
-
   await pressButton('Take photo');
   await pressButton('Take photo');
   await pressButton('Done');
+  return device;
+}
+
+test('consecutive captures become source photos', async () => {
+  await takeTwoPhotos();
 
   expect(await screen.findByText('Source photo 1 / 2')).toBeOnTheScreen();
+});
+
+test('the camera’s originals are deleted once they are stored', async () => {
+  const device = await takeTwoPhotos();
+
   expect(device.listCacheFiles()).toEqual([]);
 });
 
-test('denied camera access explains why and links to the system settings', async () => {
+test('denied camera access explains what the permission is for', async () => {
   await openCamera({ granted: false });
+
   expect(screen.getByText(/uses the camera only to photograph/)).toBeOnTheScreen();
+});
+
+test('denied camera access links to the system settings', async () => {
+  await openCamera({ granted: false });
 
   await pressButton('Open Settings');
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
-test('a camera that fails to start offers another try', async () => {
+test('a camera that fails to start offers a retry', async () => {
   await openCamera({ granted: true });
 
   await sendCameraEvent('mountError');

@@ -33,14 +33,21 @@ function listIngredientTexts() {
   return screen.getAllByLabelText(/^Ingredient /).map((input) => input.props.value);
 }
 
-test('Return starts the next row, and Backspace in that empty row removes it', async () => {
+test('Return starts the next row', async () => {
   await openNewRecipe();
 
   await userEvent.type(screen.getByLabelText('Ingredient 1'), '1 egg', { submitEditing: true });
   await advanceTime();
+
   expect(listIngredientTexts()).toEqual(['1 egg', '']);
+});
+
+test('Backspace in an empty row removes it', async () => {
+  await openNewRecipe();
+  await fillField('Ingredient 1', '1 egg\n');
 
   await userEvent.type(screen.getByLabelText('Ingredient 2'), '{Backspace}');
+
   expect(listIngredientTexts()).toEqual(['1 egg']);
 });
 
@@ -77,19 +84,27 @@ test('a line is flagged only once the user leaves it', async () => {
   expect(screen.getByText('not understood')).toBeOnTheScreen();
 });
 
-test('Save shows every error, and each disappears when its field is corrected', async () => {
-  await openNewRecipe();
-  await fillField('Source address', 'grandma');
+describe('Save with two invalid fields', () => {
+  beforeEach(async () => {
+    await openNewRecipe();
+    await fillField('Source address', 'grandma');
+    await pressButton('Save');
+  });
 
-  await pressButton('Save');
-  expect(screen.getByText('Give your recipe a title')).toBeOnTheScreen();
+  it('shows both errors', () => {
+    expect(screen.getByText('Give your recipe a title')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a full web address')).toBeOnTheScreen();
+  });
 
-  await fillField('Title', 'Toast');
-  expect(screen.queryByText('Give your recipe a title')).toBeNull();
-  expect(screen.getByText('Enter a full web address')).toBeOnTheScreen();
+  it('removes only the error of the field that is corrected', async () => {
+    await fillField('Title', 'Toast');
+
+    expect(screen.queryByText('Give your recipe a title')).toBeNull();
+    expect(screen.getByText('Enter a full web address')).toBeOnTheScreen();
+  });
 });
 
-test('a double tap on Save makes one recipe and opens it once', async () => {
+test('a double tap on Save has the effect of a single tap', async () => {
   const device = await openNewRecipe();
   await fillField('Title', 'Toast');
   const pause = pauseStorage(device, 'databaseWrite');
@@ -103,7 +118,7 @@ test('a double tap on Save makes one recipe and opens it once', async () => {
   expect(listCardTitles()).toEqual(['Toast']);
 });
 
-test('an untouched editor closes without a question', async () => {
+test('an untouched editor closes without a confirmation', async () => {
   await openNewRecipe();
 
   await pressButton('Close');
@@ -111,12 +126,20 @@ test('an untouched editor closes without a question', async () => {
   expect(screen.getByText('No recipes yet — add your first')).toBeOnTheScreen();
 });
 
-test('leaving with changes asks first, and discarding them keeps the saved recipe', async () => {
+test('closing with changes asks for a confirmation', async () => {
+  await openSavedRecipe();
+  await pressButton('Remove cover photo');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('discarding changes keeps the saved recipe', async () => {
   const { recipe, getStoredRecipe } = await openSavedRecipe();
   await pressButton('Remove cover photo');
 
   await pressButton('Close');
-  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   await pressButton('Discard');
 
   expect(screen.queryByText('Edit recipe')).toBeNull();
@@ -129,13 +152,23 @@ test('accessibility actions reorder rows and photos', async () => {
     fireEvent(getControl('button', name), 'accessibilityAction', { nativeEvent: { actionName } });
 
   await runAction('Reorder ingredient 1', 'moveLater');
-  await runAction('Reorder photo 2', 'moveEarlier');
+  await runAction('Reorder photo 2', 'moveToStart');
   await pressButton('Save');
 
   expect(await getStoredRecipe()).toMatchObject({
     ingredients: [{ rawText: 'a pinch salt' }, { rawText: '2 cups rice' }],
     photos: [recipe.photos[1], recipe.photos[0]],
   });
+});
+
+test('a tap on a handle moves a row without a drag', async () => {
+  await openNewRecipe();
+  await fillField('Ingredient 1', '1 egg\n2 figs\n3 limes');
+
+  await pressButton('Reorder ingredient 3');
+  await pressButton('Move to top');
+
+  expect(listIngredientTexts()).toEqual(['3 limes', '1 egg', '2 figs']);
 });
 
 test('saving an edit leaves one detail screen in the back stack', async () => {
@@ -148,9 +181,14 @@ test('saving an edit leaves one detail screen in the back stack', async () => {
   expect(listCardTitles()).toContain('Lime Rice');
 });
 
-test('the title of another recipe gets a notice, but the recipe’s own does not', async () => {
+test('the recipe’s own title is not reported as a duplicate', async () => {
   await openSavedRecipe();
+
   expect(screen.queryByText(/already have a recipe/)).toBeNull();
+});
+
+test('the title of another recipe is reported as a duplicate', async () => {
+  await openSavedRecipe();
 
   await fillField('Title', 'rosti');
 
