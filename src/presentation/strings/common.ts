@@ -26,6 +26,7 @@ export const commonStrings = {
   lockedHint: 'Needs the Cookbook Pack',
   openLibrary: 'Go to Library',
   save: 'Save',
+  search: 'Search',
   stay: 'Stay here',
   tryAgain: 'Try again',
 };

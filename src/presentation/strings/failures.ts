@@ -16,7 +16,7 @@ const failureMessages: FailureMessages<Failure> = {
   databaseUnavailable:
     'Nothing was changed or deleted. If the phone is short of space, free some, then try again.',
   entitlementRequired: 'This is part of the Cookbook Pack',
-  imageUnreadable: 'That picture couldn’t be read',
+  imageUnreadable: 'That photo couldn’t be read',
   tagNameEmpty: 'Enter a tag',
   tagNameTooLong: `A tag can have up to ${TAG_NAME_MAX_LENGTH} characters`,
   tagNameHasSeparator: 'A tag can’t contain a comma or semicolon',

@@ -5,7 +5,7 @@ export const RADII = { control: 12, card: 16, sheet: 24, pill: 999 } as const;
 export const SIZES = {
   touchTarget: 44,
   row: 52,
-  tabBar: 56,
+  tabBar: 60,
   /** The widest that a column of text or controls grows on a tablet. */
   contentMaxWidth: 720,
   gridMaxWidth: 1120,

@@ -2,12 +2,13 @@ import { commonStrings } from '@presentation/strings/common';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../buttons/icon-button';
 import { Icon } from '../media/icon';
 import { AppTextInput } from './app-text-input';
 
 const SEARCH_TEXT_MAX_LENGTH = 200;
+const FULL_PLACEHOLDER_MIN_WIDTH = 310;
 
 interface SearchFieldProps {
   /** Also the accessible name. */
@@ -18,6 +19,7 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.frame, isFocused && styles.focused]}>
@@ -25,7 +27,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
       <AppTextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={width / fontScale >= FULL_PLACEHOLDER_MIN_WIDTH ? placeholder : commonStrings.search}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
