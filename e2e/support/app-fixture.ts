@@ -1,7 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { assertAccessible, DEV_MENU_TAB_SELECTOR } from './accessibility';
-import { writeScreenshots } from './screenshots';
+import { installPausableTimers, writeScreenshots } from './screenshots';
 
 const ANIMATION_DELAY_MS = 450;
 const DEV_ACTION_TIMEOUT_MS = 180_000;
@@ -72,6 +72,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    if (testInfo.project.name === 'screenshots') await page.addInitScript(installPausableTimers);
     await page.goto(process.env.PREVIEW_ORIGIN);
     await expect.soft(page.getByRole('heading', { name: 'Library' })).toBeVisible();
     expect(pageErrors).toEqual([]);

@@ -26,8 +26,24 @@ async function applyVariant(page: Page, { viewport, colorScheme, fontScale = 1 }
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
+/** Runs in the page. While `areLongTimersPaused` is set, a toast stays on screen for every variant. */
+export function installPausableTimers() {
+  const setNativeTimeout = window.setTimeout;
+  window.setTimeout = (callback, delayMs, ...callbackArguments) => {
+    if (!(delayMs >= 2000)) return setNativeTimeout(callback, delayMs, ...callbackArguments);
+    // clearTimeout also clears an interval.
+    const intervalId = setInterval(() => {
+      if (window.areLongTimersPaused) return;
+      clearInterval(intervalId);
+      callback(...callbackArguments);
+    }, delayMs);
+    return intervalId;
+  };
+}
+
 /** Writes screenshots/<variant>/<stateName>.png. SCREENSHOT_VARIANTS, comma-separated, limits the variants. */
 export async function writeScreenshots(page: Page, stateName: string) {
+  await page.evaluate(() => (window.areLongTimersPaused = true));
   for (const variantName of process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS)) {
     await applyVariant(page, VARIANTS[variantName]);
     await page.screenshot({
@@ -37,4 +53,5 @@ export async function writeScreenshots(page: Page, stateName: string) {
     });
   }
   await applyVariant(page, VARIANTS['390-light']);
+  await page.evaluate(() => (window.areLongTimersPaused = false));
 }
