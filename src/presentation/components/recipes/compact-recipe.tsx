@@ -21,7 +21,7 @@ export function CompactRecipe({ recipe, caption }: CompactRecipeProps): ReactNod
     <View style={styles.row}>
       <Thumbnail fileUri={recipe.coverFileUri} logoSize={26} style={styles.thumbnail} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {recipe.title}
         </AppText>
         {captionText !== '' && (
