@@ -9,7 +9,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 interface BookCoverProps {
   background: ColorName;
   foreground: ColorName;
-  /** Without one, the cover shows the logo. */
+  /** Defaults to the logo. */
   icon?: IconName;
   style: StyleProp<ViewStyle>;
 }

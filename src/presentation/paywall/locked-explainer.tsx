@@ -1,4 +1,5 @@
 import { Button } from '@presentation/components/buttons/button';
+import { ToastAnchor } from '@presentation/components/feedback/toast-anchor';
 import { ScreenBody } from '@presentation/components/layout/screen-body';
 import { Icon } from '@presentation/components/media/icon';
 import { AppText } from '@presentation/components/text/app-text';
@@ -15,7 +16,7 @@ import { useIsAwaitingApproval } from './use-is-awaiting-approval';
 const DISC_DIAMETER = 212;
 const MIN_ILLUSTRATION_SCALE = 0.45;
 
-/** About what the bars, texts and buttons take at the default text size. */
+/** The approximate height of the bars, texts and buttons at a fontScale of 1. */
 const RESERVED_HEIGHT = 545;
 
 /** Shrinks the illustration where it would push the texts out of view. */
@@ -36,10 +37,10 @@ export function LockedExplainer({ feature }: { feature: keyof typeof lockedFeatu
   return (
     <ScreenBody
       footer={
-        <View style={styles.column}>
+        <ToastAnchor style={styles.column}>
           <Button label={purchaseStrings.unlock} onPress={openPaywall} />
           <Button variant="text" isCompact label={purchaseStrings.restore} onPress={startRestore} />
-        </View>
+        </ToastAnchor>
       }
     >
       <View style={[styles.column, styles.introduction]}>

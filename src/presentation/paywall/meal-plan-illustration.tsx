@@ -8,7 +8,7 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-interface DayCardProps {
+interface MiniatureDayProps {
   /** 1 is Monday. */
   weekdayIndex: number;
   icon: IconName;
@@ -16,7 +16,7 @@ interface DayCardProps {
   isToday?: boolean;
 }
 
-function DayCard({ weekdayIndex, icon, tone, isToday = false }: DayCardProps): ReactNode {
+function MiniatureDay({ weekdayIndex, icon, tone, isToday = false }: MiniatureDayProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { foreground, background } = TONES[tone];
@@ -45,9 +45,9 @@ function DayCard({ weekdayIndex, icon, tone, isToday = false }: DayCardProps): R
 export function MealPlanIllustration(): ReactNode {
   return (
     <>
-      <DayCard weekdayIndex={1} icon="pizza-outline" tone="warning" />
-      <DayCard weekdayIndex={2} icon="fish-outline" tone="primary" isToday />
-      <DayCard weekdayIndex={3} icon="egg-outline" tone="warning" />
+      <MiniatureDay weekdayIndex={1} icon="pizza-outline" tone="warning" />
+      <MiniatureDay weekdayIndex={2} icon="fish-outline" tone="primary" isToday />
+      <MiniatureDay weekdayIndex={3} icon="egg-outline" tone="warning" />
     </>
   );
 }

@@ -6,7 +6,8 @@ import { commonStrings } from '@presentation/strings/common';
 import { purchaseStrings } from '@presentation/strings/purchases';
 import type { ReactNode } from 'react';
 import { PackSummary } from './pack-summary';
-import { PaywallBanner, PaywallMainAction } from './paywall-actions';
+import { PaywallBanner } from './paywall-banner';
+import { PaywallMainAction } from './paywall-main-action';
 import { PendingApproval } from './pending-approval';
 import { usePaywall } from './use-paywall';
 
@@ -26,6 +27,8 @@ export function PaywallSheet({ onUnlocked, onClose }: PaywallSheetProps): ReactN
   }
 
   if (isUnlocked) {
+    // The entitlement changes just before `restoreResult` arrives.
+    const isRestored = paywall.isRestoring || hasOutcome(paywall.restoreResult, 'unlocked');
     return (
       <Sheet
         title={purchaseStrings.packName}
@@ -33,11 +36,7 @@ export function PaywallSheet({ onUnlocked, onClose }: PaywallSheetProps): ReactN
         onClose={continueAction}
         footer={<Button label={purchaseStrings.continue} onPress={continueAction} />}
       >
-        <PackSummary
-          status={
-            hasOutcome(paywall.restoreResult, 'unlocked') || paywall.isRestoring ? 'restored' : 'purchased'
-          }
-        />
+        <PackSummary status={isRestored ? 'restored' : 'purchased'} />
       </Sheet>
     );
   }

@@ -22,8 +22,9 @@ function AnnouncedOutcome(props: ComponentProps<typeof EmptyState>): ReactNode {
 function RestoreStatus({ result }: { result: PurchaseResult | undefined }): ReactNode {
   const { isUnlocked } = useEntitlementGate();
   if (hasOutcome(result, 'unlocked')) return <PackSummary status="restored" />;
-  if (hasOutcome(result, 'pending'))
+  if (hasOutcome(result, 'pending')) {
     return isUnlocked ? <PackSummary status="purchased" /> : <PendingApproval />;
+  }
   if (hasOutcome(result, 'notOwned')) {
     return (
       <AnnouncedOutcome
