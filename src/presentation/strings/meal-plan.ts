@@ -21,10 +21,15 @@ function formatWeekRange(startDate: LocalDate, today: LocalDate): string {
 }
 
 /** `weekOffset` counts weeks from the current one. */
-function formatWeekSubtitle(startDate: LocalDate, today: LocalDate, weekOffset: number): string {
+function formatWeekSubtitle(
+  startDate: LocalDate,
+  today: LocalDate,
+  weekOffset: number,
+  { isMultiline = false } = {},
+): string {
   const range = formatWeekRange(startDate, today);
   const relativeName = RELATIVE_WEEK_NAMES.get(weekOffset);
-  return relativeName === undefined ? range : `${relativeName} · ${range}`;
+  return relativeName === undefined ? range : [relativeName, range].join(isMultiline ? '\n' : ' · ');
 }
 
 function formatDay(date: LocalDate): string {

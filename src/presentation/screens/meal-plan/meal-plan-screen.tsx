@@ -21,21 +21,27 @@ import { mealPlanStrings } from '@presentation/strings/meal-plan';
 import { tabLabels } from '@presentation/strings/navigation';
 import { SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DayCard, DayCardSkeleton } from './day-card';
 import { usePlannedDays } from './use-planned-days';
 import { useToday } from './use-today';
 import { WeekButtons } from './week-buttons';
 
+/** Below this window width, at a fontScale of 1, the subtitle would wrap inside its date range. */
+const SINGLE_LINE_SUBTITLE_MIN_WIDTH = 320;
+
 function UnlockedMealPlanScreen(): ReactNode {
   const context = useAppContext();
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
   // An offset and not a date, so that "This week" follows today into a new week.
   const [weekOffset, setWeekOffset] = useState(0);
   const [pickerDate, setPickerDate] = useState<LocalDate | null>(null);
   const startDate = addDays(getWeekStart(today), weekOffset * DAYS_PER_WEEK);
   const days = usePlannedDays(startDate);
-  const subtitle = mealPlanStrings.formatWeekSubtitle(startDate, today, weekOffset);
+  const subtitle = mealPlanStrings.formatWeekSubtitle(startDate, today, weekOffset, {
+    isMultiline: width / fontScale < SINGLE_LINE_SUBTITLE_MIN_WIDTH,
+  });
   useAnnouncement(subtitle);
 
   async function addRecipes(date: LocalDate, recipeIds: string[]): Promise<void> {

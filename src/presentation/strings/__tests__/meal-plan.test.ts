@@ -14,6 +14,12 @@ describe('mealPlanStrings', () => {
     expect(mealPlanStrings.formatWeekSubtitle(startDate, TODAY, weekOffset)).toBe(expectedText);
   });
 
+  it('puts the date range on its own line when isMultiline is true', () => {
+    expect(mealPlanStrings.formatWeekSubtitle('2027-01-04', TODAY, 0, { isMultiline: true })).toBe(
+      'This week\nJan 4 – 10',
+    );
+  });
+
   it.each([
     ['2027-01-08', 'Today'],
     ['2027-01-09', 'Tomorrow'],
