@@ -14,7 +14,7 @@ async function scrollPage(page: Page, distance: number) {
 }
 
 /** Starts slowly and sets its own timestamps, because the gestures read the velocity of the first moves. */
-async function dragFinger(page: Page, start: { x: number; y: number }, { deltaX = 0, deltaY = 0 }) {
+async function dispatchSwipe(page: Page, start: { x: number; y: number }, { deltaX = 0, deltaY = 0 }) {
   const moveCount = 16;
   const frameSeconds = 0.016;
   const startSeconds = Date.now() / 1000;
@@ -37,9 +37,10 @@ test.describe('with the sample recipes', () => {
     await openRecipe(app, page, 'Tomato Basil Spaghetti');
     await app.checkState('recipe-locked');
     await app.pressButton('4 servings');
+    await app.checkState('recipe-scale-sheet');
     await app.fillField('Servings', '0');
     await app.pressButton('Apply');
-    await app.checkState('recipe-scale-sheet');
+    await app.checkState('recipe-scale-error');
     await app.pressButton('×2');
     await page.getByRole('checkbox').first().click();
     await app.checkState('recipe-scaled');
@@ -73,13 +74,13 @@ test.describe('with the sample recipes', () => {
   test('photos swipe in the carousel and the viewer, and a pull closes the viewer', async ({ app, page }) => {
     await openRecipe(app, page, 'Shakshuka');
     await app.checkState('recipe-carousel');
-    await dragFinger(page, { x: 340, y: 200 }, { deltaX: -280 });
+    await dispatchSwipe(page, { x: 340, y: 200 }, { deltaX: -280 });
     await expect(page.getByText('2 / 3')).toBeVisible();
     await app.pressButton('Photo 2 of 3');
     await app.checkState('photo-viewer');
-    await dragFinger(page, { x: 340, y: 420 }, { deltaX: -280 });
+    await dispatchSwipe(page, { x: 340, y: 420 }, { deltaX: -280 });
     await expect(app.getControl('img', 'Photo 3 of 3')).toBeVisible();
-    await dragFinger(page, { x: 195, y: 350 }, { deltaY: 300 });
+    await dispatchSwipe(page, { x: 195, y: 350 }, { deltaY: 300 });
 
     await expect(app.getControl('button', 'Zoom in')).toBeHidden();
     await expect(app.getControl('heading', 'Shakshuka')).toBeVisible();
@@ -89,7 +90,7 @@ test.describe('with the sample recipes', () => {
 test.describe('with the edge-case recipes', () => {
   test.beforeEach(({ app }) => app.runDevAction('Load edge-case recipes'));
 
-  test('thirty tags are collapsed until they are asked for', async ({ app, page }) => {
+  test('thirty tags are collapsed until the toggle is pressed', async ({ app, page }) => {
     await openRecipe(app, page, 'Wilhelmina');
     await expect(page.getByText('your tag')).toHaveCount(3);
     await app.checkState('recipe-long-content');
@@ -129,7 +130,7 @@ test.describe('with the edge-case recipes', () => {
     await app.runDevAction('Delete recipes without a reload');
     await app.pressButton('Toast');
     await app.checkState('recipe-missing');
-    await app.pressButton('Go to the library');
+    await app.pressButton('Go to Library');
 
     await expect(app.getControl('heading', 'Library')).toBeVisible();
   });

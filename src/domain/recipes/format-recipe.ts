@@ -3,6 +3,7 @@ import { formatIngredientLine } from '../ingredients/format-ingredient-line';
 import { isFlaggedLine, isHeadingLine } from '../ingredients/heading';
 import type { IngredientSegment } from '../ingredients/segments';
 import type { UnitSystem } from '../ingredients/unit-system';
+import { numberLines, type NumberedLine } from './number-lines';
 import type { IngredientLine, Recipe } from './recipe';
 import { getScaleFactor, type RecipeScale } from './recipe-scale';
 
@@ -12,31 +13,15 @@ export interface FormattedIngredient {
   segments: IngredientSegment[];
 }
 
-export interface FormattedStep {
-  text: string;
-  /** Null for a heading. The numbering continues across headings. */
-  stepNumber: number | null;
-}
-
 /** A recipe as displayed: scaled, converted and numbered. */
 export interface FormattedRecipe extends Omit<Recipe, 'ingredients' | 'steps'> {
   ingredients: FormattedIngredient[];
-  steps: FormattedStep[];
+  steps: NumberedLine[];
 }
 
 function classifyIngredient({ rawText }: IngredientLine): FormattedIngredient['kind'] {
   if (isHeadingLine(rawText)) return 'heading';
   return isFlaggedLine(rawText) ? 'flagged' : 'parsed';
-}
-
-function formatSteps(steps: string[], unitSystem: UnitSystem): FormattedStep[] {
-  let stepCount = 0;
-  return steps.map((step) => {
-    const text = convertTemperatures(step, unitSystem);
-    if (isHeadingLine(step)) return { text, stepNumber: null };
-    stepCount += 1;
-    return { text, stepNumber: stepCount };
-  });
 }
 
 export function formatRecipe(recipe: Recipe, scale: RecipeScale, unitSystem: UnitSystem): FormattedRecipe {
@@ -49,6 +34,9 @@ export function formatRecipe(recipe: Recipe, scale: RecipeScale, unitSystem: Uni
       kind: classifyIngredient(line),
       segments: formatIngredientLine(line.rawText, { scaleFactor, unitSystem }),
     })),
-    steps: formatSteps(recipe.steps, unitSystem),
+    steps: numberLines(recipe.steps).map((step) => ({
+      ...step,
+      text: convertTemperatures(step.text, unitSystem),
+    })),
   };
 }

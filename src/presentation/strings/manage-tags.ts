@@ -7,7 +7,6 @@ export const manageTagsStrings = {
   mergeHint: 'Use another tag’s name to merge the two.',
   emptyTitle: 'No tags yet',
   emptyMessage: 'Add your own words, like “quick” or “grandma’s”, when you edit a recipe. They show up here.',
-  openLibrary: 'Go to Library',
   noResultsTitle: 'No tags match',
   noResultsMessage: 'Try fewer letters or another word.',
   showAll: 'Show all tags',

@@ -56,7 +56,6 @@ export const pdfStrings = {
     `${formatCount(photoCount, 'photo')} couldn’t be read and ${photoCount === 1 ? 'was' : 'were'} left out.`,
   emptyTitle: 'Nothing to print yet',
   emptyMessage: 'Add a few recipes, and they become a book to keep or give away.',
-  goToLibrary: 'Go to Library',
 };
 
 export const pdfFailureMessages: FailureMessages<PdfFailure> = {

@@ -73,7 +73,6 @@ export const recipeDetailStrings = {
   missingHeader: 'Recipe',
   missingTitle: 'This recipe is gone',
   missingMessage: 'It was deleted, or replaced when a backup was restored.',
-  backToLibrary: 'Go to the library',
 };
 
 export const photoViewerStrings = {

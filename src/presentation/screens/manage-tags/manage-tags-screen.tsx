@@ -1,12 +1,11 @@
 import { EMPTY_FILTER } from '@domain/recipes/recipe-query';
 import type { CountedTag } from '@domain/tags/tag';
-import { Button } from '@presentation/components/buttons/button';
+import { OpenLibraryButton } from '@presentation/components/buttons/open-library-button';
 import { EmptyState } from '@presentation/components/feedback/empty-state';
 import { BarHeader } from '@presentation/components/layout/bar-header';
 import { Screen } from '@presentation/components/layout/screen';
 import { ScreenBody } from '@presentation/components/layout/screen-body';
 import { useTags } from '@presentation/hooks/use-tags';
-import type { RootScreenProps } from '@presentation/navigation/routes';
 import { manageTagsStrings } from '@presentation/strings/manage-tags';
 import { useState, type ReactNode } from 'react';
 import { DeleteTagSheet } from './delete-tag-sheet';
@@ -14,7 +13,7 @@ import { RenameTagSheet } from './rename-tag-sheet';
 import { TagList } from './tag-list';
 import { TagListSkeleton } from './tag-list-skeleton';
 
-export function ManageTagsScreen({ navigation }: RootScreenProps<'ManageTags'>): ReactNode {
+export function ManageTagsScreen(): ReactNode {
   const tags = useTags(EMPTY_FILTER);
   const [tagToRename, setTagToRename] = useState<CountedTag | null>(null);
   const [tagToDelete, setTagToDelete] = useState<CountedTag | null>(null);
@@ -30,11 +29,7 @@ export function ManageTagsScreen({ navigation }: RootScreenProps<'ManageTags'>):
             title={manageTagsStrings.emptyTitle}
             message={manageTagsStrings.emptyMessage}
           >
-            <Button
-              variant="tonal"
-              label={manageTagsStrings.openLibrary}
-              onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
-            />
+            <OpenLibraryButton />
           </EmptyState>
         </ScreenBody>
       )}

@@ -15,7 +15,7 @@ const SCALE = COVER_PREVIEW_SIZE.width / getPrintableSize(PAGE_LAYOUTS.letter).w
 const ARCH_WIDTH = 128;
 const LOGO_SIZE = 80;
 
-/** In a lower window the preview shrinks, so that the options below it stay in view. */
+/** In a shorter window the preview shrinks, so that the options below it stay in view. */
 const FULL_SIZE_MIN_WINDOW_HEIGHT = 740;
 const COMPACT_SCALE = 0.6;
 

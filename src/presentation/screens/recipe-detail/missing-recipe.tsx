@@ -1,4 +1,4 @@
-import { Button } from '@presentation/components/buttons/button';
+import { OpenLibraryButton } from '@presentation/components/buttons/open-library-button';
 import { EmptyState } from '@presentation/components/feedback/empty-state';
 import { BarHeader } from '@presentation/components/layout/bar-header';
 import { Screen } from '@presentation/components/layout/screen';
@@ -6,7 +6,7 @@ import { ScreenBody } from '@presentation/components/layout/screen-body';
 import { recipeDetailStrings } from '@presentation/strings/recipe-detail';
 import type { ReactNode } from 'react';
 
-export function MissingRecipe({ onOpenLibrary }: { onOpenLibrary: () => void }): ReactNode {
+export function MissingRecipe(): ReactNode {
   return (
     <Screen>
       <BarHeader title={recipeDetailStrings.missingHeader} />
@@ -16,7 +16,7 @@ export function MissingRecipe({ onOpenLibrary }: { onOpenLibrary: () => void }):
           title={recipeDetailStrings.missingTitle}
           message={recipeDetailStrings.missingMessage}
         >
-          <Button label={recipeDetailStrings.backToLibrary} onPress={onOpenLibrary} />
+          <OpenLibraryButton />
         </EmptyState>
       </ScreenBody>
     </Screen>

@@ -13,7 +13,7 @@ const MOUNTED_PHOTO_COUNT = 5;
 const SWIPE_ACTIVATION_DISTANCE = 10;
 const SWIPE_BACK_EDGE_WIDTH = 24;
 
-/** Leaves vertical drags to the page, and the leading edge to the system's swipe-back. */
+/** Ignores vertical drags, which scroll the page, and the leading edge, which starts the swipe-back. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
   gesture
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])

@@ -9,9 +9,7 @@ export function RecipeDetailScreen(props: RootScreenProps<'RecipeDetail'>): Reac
   const { recipe, openEditor, deleteAndGoBack } = useRecipeDetail(props);
 
   if (recipe === undefined) return <RecipeSkeleton />;
-  if (recipe === null) {
-    return <MissingRecipe onOpenLibrary={() => props.navigation.popTo('Tabs', { screen: 'Library' })} />;
-  }
+  if (recipe === null) return <MissingRecipe />;
   return (
     <RecipePage
       key={recipe.id}

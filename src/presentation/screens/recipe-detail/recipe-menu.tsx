@@ -46,9 +46,9 @@ export function RecipeMenu({ recipe, sheetName, onChangeSheet, onDelete }: Recip
 
   switch (sheetName) {
     case 'cookbook':
-      return <AddToCookbookSheet recipeId={recipe.id} onClose={closeMenu} />;
+      return isUnlocked && <AddToCookbookSheet recipeId={recipe.id} onClose={closeMenu} />;
     case 'mealPlan':
-      return <AddToMealPlanSheet recipeId={recipe.id} onClose={closeMenu} />;
+      return isUnlocked && <AddToMealPlanSheet recipeId={recipe.id} onClose={closeMenu} />;
     case 'delete':
       return (
         <ConfirmSheet

@@ -1,5 +1,5 @@
-import { Skeleton, SkeletonBlock } from '@presentation/components/feedback/skeleton';
 import { IconButton } from '@presentation/components/buttons/icon-button';
+import { Skeleton, SkeletonBlock } from '@presentation/components/feedback/skeleton';
 import { Card } from '@presentation/components/layout/card';
 import { RowGroup } from '@presentation/components/lists/row-group';
 import { commonStrings } from '@presentation/strings/common';

@@ -1,8 +1,8 @@
 import type { Tag } from '@domain/tags/tag';
 import { Chip } from '@presentation/components/tags/chip';
+import type { RootScreenProps } from '@presentation/navigation/routes';
 import { recipeDetailStrings } from '@presentation/strings/recipe-detail';
 import { SPACING } from '@presentation/theme/tokens';
-import type { RootScreenProps } from '@presentation/navigation/routes';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ export function RecipeTags({ tags }: { tags: Tag[] }): ReactNode {
   const navigation = useNavigation<RootScreenProps<'RecipeDetail'>['navigation']>();
   const [isExpanded, setIsExpanded] = useState(false);
   const overflowCount = tags.length - COLLAPSED_TAG_COUNT;
-  // A single extra tag takes no more room than the chip that would hide it.
+  // A single extra tag is about as wide as the chip that would hide it.
   const isCollapsible = overflowCount > 1;
   const visibleTags = isCollapsible && !isExpanded ? tags.slice(0, COLLAPSED_TAG_COUNT) : tags;
 

@@ -18,13 +18,15 @@ interface TargetInputProps {
 
 function PresetCard({ factor, scale, onSelect }: TargetInputProps & { factor: number }): ReactNode {
   const target = scale.base * factor;
+  const isSelected = target === scale.target;
   const title = scaleStrings.formatMultiplier(factor);
   const caption = scale.kind === 'servings' ? formatServings(target) : null;
   return (
     <View style={styles.presetCell}>
       <PressableCard
         aria-label={caption === null ? title : `${title}, ${caption}`}
-        isHighlighted={target === scale.target}
+        accessibilityState={{ selected: isSelected }}
+        isHighlighted={isSelected}
         onPress={() => onSelect(target)}
         style={styles.preset}
       >
@@ -71,11 +73,11 @@ function TargetField({ scale, onSelect }: TargetInputProps): ReactNode {
   );
 }
 
-export function ScaleSheet({
-  scale,
-  onSelect,
-  onClose,
-}: TargetInputProps & { onClose: () => void }): ReactNode {
+interface ScaleSheetProps extends TargetInputProps {
+  onClose: () => void;
+}
+
+export function ScaleSheet({ scale, onSelect, onClose }: ScaleSheetProps): ReactNode {
   function selectTarget(target: number): void {
     onClose();
     onSelect(target);

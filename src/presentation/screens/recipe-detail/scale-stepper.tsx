@@ -12,7 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScaleSheet } from './scale-sheet';
 
-// Breakpoints and not wrapping, which would move the buttons from under a finger when Reset appears.
+// With flexWrap instead of breakpoints, the buttons would move between two taps when Reset appears.
 const SINGLE_ROW_MIN_WIDTH = 320;
 const ICON_MIN_WIDTH = 385;
 

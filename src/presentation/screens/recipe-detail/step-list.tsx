@@ -1,4 +1,4 @@
-import type { FormattedStep } from '@domain/recipes/format-recipe';
+import type { NumberedLine } from '@domain/recipes/number-lines';
 import { isScaled, type RecipeScale } from '@domain/recipes/recipe-scale';
 import { Card } from '@presentation/components/layout/card';
 import { Section } from '@presentation/components/layout/section';
@@ -9,8 +9,8 @@ import { SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-export function StepList({ steps, scale }: { steps: FormattedStep[]; scale: RecipeScale }): ReactNode {
-  const stepCount = steps.filter(({ stepNumber }) => stepNumber !== null).length;
+export function StepList({ steps, scale }: { steps: NumberedLine[]; scale: RecipeScale }): ReactNode {
+  const stepCount = steps.filter(({ itemNumber }) => itemNumber !== null).length;
   return (
     <Section label={recipeDetailStrings.steps} count={stepCount}>
       {isScaled(scale) && (
@@ -18,14 +18,14 @@ export function StepList({ steps, scale }: { steps: FormattedStep[]; scale: Reci
           {scaleStrings.formatStepsCaption(scale)}
         </AppText>
       )}
-      {steps.map(({ text, stepNumber }, index) =>
-        stepNumber === null ? (
+      {steps.map(({ text, itemNumber }, index) =>
+        itemNumber === null ? (
           <AppText key={index} role="heading" variant="bodyStrong" style={index > 0 && styles.laterHeading}>
             {text}
           </AppText>
         ) : (
           <Card key={index} accessible style={styles.step}>
-            <StepNumber value={stepNumber} />
+            <StepNumber value={itemNumber} />
             <AppText variant="step" style={styles.text}>
               {text}
             </AppText>
