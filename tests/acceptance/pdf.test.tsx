@@ -70,6 +70,30 @@ describe('print and PDF', () => {
     expect(readHtml(device.dialogs.sharedFiles)).not.toContain('<img');
   });
 
+  it.each([
+    [199, 0],
+    [200, 1],
+  ])('with %i recipes has %i hint about smaller photos', async (recipeCount, expectedHintCount) => {
+    const { device, context } = await createTestContext({ isUnlocked: true });
+    await seedRecipes(context, Array(recipeCount).fill({}));
+
+    await openPdfExport(device);
+
+    expect(screen.getByText(`${recipeCount} recipes, by title`)).toBeVisible();
+    expect(screen.queryAllByText(/^Photos are smaller in a book this long/)).toHaveLength(expectedHintCount);
+  });
+
+  it('opens for a free user after the purchase', async () => {
+    const { device, context } = await createTestContext();
+    await seedRecipes(context, [{}]);
+    await openPdfExport(device);
+
+    await pressButton(/^Unlock for/);
+    await pressButton('Continue');
+
+    expect(await screen.findByRole('button', { name: 'Share PDF' })).toBeEnabled();
+  });
+
   it('explains why an empty cookbook cannot be printed', async () => {
     await openPdfExport((await createCollection()).device);
 

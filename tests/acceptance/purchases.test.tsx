@@ -70,8 +70,20 @@ describe('Restore purchases after a reinstall', () => {
 
   it('acceptance 10: makes the meal plan available', async () => {
     await openTab('Meal Plan');
+    await pressButton('Next week');
+    await pressButton(/^Plan Mon/);
+    await pressControl('checkbox', 'Bread');
+    await pressButton('Add 1 recipe');
 
-    expect(screen.getByRole('button', { name: 'Next week' })).toBeEnabled();
+    expect(device.selectRows('SELECT id FROM meal_plan_entries')).toHaveLength(1);
+  });
+
+  it('acceptance 10: makes the PDF export available', async () => {
+    await pressButton('Export & Backup');
+    await pressButton('Print / PDF');
+    await pressButton('Share PDF');
+
+    expect(device.dialogs.sharedFiles.map((file) => file.name)).toEqual(['My Recipes.pdf']);
   });
 
   it('acceptance 10: makes bulk actions available, also offline after a restart', async () => {

@@ -20,6 +20,11 @@ async function unlockFromMetric() {
   await pressButton('Continue');
 }
 
+async function applyServings(text: string) {
+  await fillField('Servings', text);
+  await pressButton('Apply');
+}
+
 describe('scaling', () => {
   it('acceptance 3: 8 servings double the rice, and change neither the flagged line nor stored data', async () => {
     const { context, recipe } = await renderRecipe({
@@ -35,13 +40,30 @@ describe('scaling', () => {
     expect(await context.repositories.recipes.getRecipe(recipe.id)).toEqual({ ...recipe, servings: 4 });
   });
 
-  it('says that the steps are not scaled, until Reset', async () => {
+  it('says that the steps are not scaled', async () => {
     await renderRecipe();
 
     await pressButton('Fewer servings');
+
     expect(screen.getByText('Amounts in the steps are for 4 servings.')).toBeOnTheScreen();
+  });
+
+  it('starts from the stored servings when the recipe is opened again', async () => {
+    await renderRecipe();
+    await pressButton('More servings');
+
+    await pressButton('Back');
+    await pressButton('Lemon Rice');
+
+    expect(screen.getByText('2 cups rice')).toBeOnTheScreen();
+  });
+
+  it('shows the recipe as written after Reset', async () => {
+    await renderRecipe();
+    await pressButton('Fewer servings');
 
     await pressButton('Reset');
+
     expect(screen.queryByText(/^Amounts in the steps/)).toBeNull();
     expect(screen.getByText('2 cups rice')).toBeOnTheScreen();
   });
@@ -55,16 +77,32 @@ describe('scaling', () => {
     expect(screen.getByText('1 cup rice')).toBeOnTheScreen();
   });
 
-  it('refuses typed servings outside the limits, and applies the correction', async () => {
+  it('marks the preset of the current scale as selected', async () => {
+    await renderRecipe();
+    await pressButton('4 servings');
+    await pressButton('×2');
+
+    await pressButton('8 servings');
+
+    expect(screen.getByRole('button', { name: /^×/, selected: true })).toHaveAccessibleName('×2, 8 servings');
+  });
+
+  it('refuses typed servings outside the limits', async () => {
     await renderRecipe();
     await pressButton('4 servings');
 
-    await fillField('Servings', '0');
-    await pressButton('Apply');
-    expect(screen.getByText('Enter a number from 0.25 to 999')).toBeOnTheScreen();
+    await applyServings('0');
 
-    await fillField('Servings', '1,5');
-    await pressButton('Apply');
+    expect(screen.getByText('Enter a number from 0.25 to 999')).toBeOnTheScreen();
+  });
+
+  it('applies typed servings after a refused value', async () => {
+    await renderRecipe();
+    await pressButton('4 servings');
+    await applyServings('0');
+
+    await applyServings('1,5');
+
     expect(screen.getByText('¾ cup rice')).toBeOnTheScreen();
   });
 

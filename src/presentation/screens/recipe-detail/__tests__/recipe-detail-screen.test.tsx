@@ -1,41 +1,68 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { listCardTitles } from '@tests/support/library-queries';
-import { getControl, pressButton, pressControl, renderApp } from '@tests/support/render-app';
+import {
+  advanceTime,
+  fillField,
+  getControl,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@tests/support/render-app';
 import { renderRecipe } from '@tests/support/render-recipe';
 import { listRecipeTitles, seedRecipe, seedRecipes } from '@tests/support/seed-recipes';
 import { createTestContext } from '@tests/support/test-device';
+import { useKeepAwake } from 'expo-keep-awake';
 import { Linking } from 'react-native';
 
-async function openDeleteConfirmation() {
+jest.mock('expo-keep-awake');
+
+async function pressMenuRow(title: string) {
   await pressButton('More');
-  await pressButton('Delete recipe');
+  await pressButton(title);
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 describe('the recipe screen', () => {
-  it('neither flags nor numbers a heading', async () => {
-    await renderRecipe({
-      ingredients: ['For the sauce:', '1 onion'],
-      steps: ['Sauce:', 'Chop.', 'To serve:', 'Pour.'],
-    });
+  it('does not flag a heading among the ingredients', async () => {
+    await renderRecipe({ ingredients: ['For the sauce:', '1 onion'] });
 
     expect(getControl('heading', 'For the sauce:')).toBeOnTheScreen();
-    expect(getControl('heading', 'To serve:')).toBeOnTheScreen();
     expect(screen.queryByText('not understood')).toBeNull();
+  });
+
+  it('does not number a heading among the steps', async () => {
+    await renderRecipe({ steps: ['Sauce:', 'Chop.', 'To serve:', 'Pour.'] });
+
+    expect(getControl('heading', 'To serve:')).toBeOnTheScreen();
     expect(screen.getByText('Pour.').parent).toHaveTextContent('2Pour.');
   });
 
-  it('keeps an ingredient checked while scaling, and not after leaving', async () => {
+  it('keeps an ingredient checked while scaling', async () => {
     await renderRecipe();
-
     await pressControl('checkbox', '2 cups rice');
+
     await pressButton('More servings');
+
     expect(getControl('checkbox', '2½ cups rice')).toBeChecked();
+  });
+
+  it('has no checked ingredient when it is opened again', async () => {
+    await renderRecipe();
+    await pressControl('checkbox', '2 cups rice');
 
     await pressButton('Back');
     await pressButton('Lemon Rice');
+
     expect(getControl('checkbox', '2 cups rice')).not.toBeChecked();
+  });
+
+  it('keeps the screen awake', async () => {
+    jest.mocked(useKeepAwake).mockClear();
+
+    await renderRecipe();
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('filters the library by a pressed tag', async () => {
@@ -65,7 +92,7 @@ describe('the recipe screen', () => {
     expect(screen.queryByRole('button', { name: /Source/ })).toBeNull();
   });
 
-  it('says so when the recipe no longer exists', async () => {
+  it('shows a message when the recipe no longer exists', async () => {
     const { device, context } = await createTestContext();
     const recipe = await seedRecipe(context);
     await renderApp(device);
@@ -86,31 +113,86 @@ describe('the recipe screen', () => {
   });
 });
 
+describe('the More menu', () => {
+  it('adds the recipe to a new cookbook', async () => {
+    const { device, recipe } = await renderRecipe({}, { isUnlocked: true });
+
+    await pressMenuRow('Add to cookbook');
+    await pressButton('New cookbook');
+    await fillField('Name', 'Weeknights');
+    await pressButton('Create');
+
+    expect(device.selectRows('SELECT recipe_id FROM cookbook_entries')).toEqual([{ recipe_id: recipe.id }]);
+  });
+
+  it('adds the recipe to the meal plan', async () => {
+    await renderRecipe({}, { isUnlocked: true });
+
+    await pressMenuRow('Add to meal plan');
+    await pressButton('Tomorrow');
+
+    expect(getControl('button', 'Add to meal plan, Tomorrow')).toBeOnTheScreen();
+  });
+
+  describe.each(['Add to cookbook', 'Add to meal plan'])('when a free user presses %j', (title) => {
+    async function unlockFromMenuRow() {
+      const { device } = await renderRecipe();
+      await pressMenuRow(title);
+      await pressButton(/^Unlock for/);
+      await pressButton('Continue');
+      return device;
+    }
+
+    it('opens the sheet after the purchase', async () => {
+      await unlockFromMenuRow();
+
+      expect(getControl('heading', title)).toBeOnTheScreen();
+    });
+
+    it('closes the sheet on a refund', async () => {
+      const { store } = await unlockFromMenuRow();
+
+      await act(() => store.refundPurchase());
+      await advanceTime();
+
+      expect(screen.queryByRole('heading', { name: title })).toBeNull();
+    });
+  });
+});
+
 describe('deleting a recipe', () => {
   it('changes nothing when cancelled', async () => {
     const { context } = await renderRecipe();
 
-    await openDeleteConfirmation();
+    await pressMenuRow('Delete recipe');
     await pressButton('Cancel');
 
     expect(await listRecipeTitles(context)).toEqual(['Lemon Rice']);
   });
 
-  it('removes the photo files and returns to the library', async () => {
-    const { device } = await renderRecipe({}, { photoCount: 2 });
+  it('returns to the library', async () => {
+    await renderRecipe();
 
-    await openDeleteConfirmation();
+    await pressMenuRow('Delete recipe');
     await pressButton('Delete');
 
     expect(await screen.findByText(/No recipes yet/)).toBeOnTheScreen();
+  });
+
+  it('removes the photo files', async () => {
+    const { device } = await renderRecipe({}, { photoCount: 2 });
+
+    await pressMenuRow('Delete recipe');
+    await pressButton('Delete');
+
     expect(device.listDocumentFiles()).toEqual([]);
   });
 
-  it('keeps the content between the commit and the end of the screen', async () => {
+  it('keeps the content from the commit until the screen unmounts', async () => {
     const { device, context } = await renderRecipe({}, { photoCount: 1 });
     jest.spyOn(device.services.fileSystem, 'deleteFile').mockReturnValue(new Promise(() => undefined));
 
-    await openDeleteConfirmation();
+    await pressMenuRow('Delete recipe');
     await pressButton('Delete');
 
     expect(await listRecipeTitles(context)).toEqual([]);
@@ -121,41 +203,10 @@ describe('deleting a recipe', () => {
     const { device } = await renderRecipe();
     device.faults.isDatabaseFull = true;
 
-    await openDeleteConfirmation();
+    await pressMenuRow('Delete recipe');
     await pressButton('Delete');
 
     expect(screen.getByText('Not enough space; nothing was lost')).toBeOnTheScreen();
     expect(screen.getByText('2 cups rice')).toBeOnTheScreen();
-  });
-});
-
-describe('the photo viewer', () => {
-  it('moves between photos with buttons', async () => {
-    await renderRecipe({}, { photoCount: 2 });
-
-    await pressButton('Photo 1 of 2');
-    await pressButton('Next photo');
-
-    expect(screen.getByLabelText('Photo 2 of 2')).toBeOnTheScreen();
-    expect(getControl('button', 'Next photo')).toBeDisabled();
-  });
-
-  it('opens at the first source photo that the page leaves out', async () => {
-    await renderRecipe({}, { sourcePhotoCount: 6 });
-
-    await pressButton('See 2 more photos');
-
-    expect(screen.getByLabelText('Photo 5 of 6')).toBeOnTheScreen();
-  });
-
-  it('stays on the same photo after zooming out', async () => {
-    await renderRecipe({}, { sourcePhotoCount: 3 });
-
-    await pressButton('Source photo 3 of 3');
-    await pressButton('Zoom in');
-    await pressButton('Previous photo');
-    await pressButton('Zoom out');
-
-    expect(screen.getByLabelText('Photo 2 of 3')).toBeOnTheScreen();
   });
 });

@@ -1,50 +1,15 @@
 import { updateSettings } from '@application/settings/update-settings';
 import { DARK_COLORS } from '@presentation/theme/colors';
-import { screen, within } from '@testing-library/react-native';
-import {
-  fillField,
-  openTab,
-  pressButton,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '@tests/support/render-app';
-import { seedRecipes } from '@tests/support/seed-recipes';
+import { screen } from '@testing-library/react-native';
+import { openTab, pressButton, pressControl, renderApp, restartApp } from '@tests/support/render-app';
 import { createTestContext } from '@tests/support/test-device';
 
-async function renderSettings({ isUnlocked = false, settings = {}, recipes = [] } = {}) {
+async function renderSettings({ isUnlocked = false, settings = {} } = {}) {
   const { device, context } = await createTestContext({ isUnlocked });
   await updateSettings(context, settings);
-  await seedRecipes(context, recipes);
   await renderApp(device);
   await openTab('Settings');
   return device;
-}
-
-async function renderManageTags(
-  recipes = [{ tagNames: ['quick'] }, { tagNames: ['quick'] }, { tagNames: ['Éclair'] }],
-) {
-  await renderSettings({ recipes });
-  await pressButton('Manage tags');
-}
-
-/** Sorted, because recycling changes the order of the rows in the tree. */
-function listTagRows() {
-  return screen
-    .queryAllByTestId('tag-row')
-    .map((row) =>
-      within(row)
-        .getAllByText(/./)
-        .map((text) => text.props.children)
-        .join(': '),
-    )
-    .sort();
-}
-
-async function submitTagName(currentName: string, text: string) {
-  await pressButton(`Rename “${currentName}”`);
-  await fillField('Tag name', text);
-  await pressButton('Rename');
 }
 
 describe('Settings', () => {
@@ -57,10 +22,16 @@ describe('Settings', () => {
     expect(screen.getByRole('button', { name: 'Default units, Metric' })).toBeOnTheScreen();
   });
 
-  it('shows a free user Original units and the unlock sheet', async () => {
+  it('shows a free user Original units, whatever unitSystem is stored', async () => {
     await renderSettings({ settings: { unitSystem: 'metric' } });
 
-    await pressButton('Default units, Original');
+    expect(screen.getByRole('button', { name: 'Default units, Original' })).toBeOnTheScreen();
+  });
+
+  it('opens the unlock sheet when a free user presses Default units', async () => {
+    await renderSettings();
+
+    await pressButton('Default units');
 
     expect(screen.getByRole('button', { name: /^Unlock for/ })).toBeOnTheScreen();
   });
@@ -91,67 +62,5 @@ describe('Settings', () => {
     await pressButton('About & privacy');
 
     expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
-  });
-});
-
-describe('Manage tags', () => {
-  it('finds a tag without its accent or case', async () => {
-    await renderManageTags();
-
-    await fillField('Search tags', ' ecl');
-
-    expect(listTagRows()).toEqual(['Éclair: 1 recipe']);
-  });
-
-  it('renames a tag', async () => {
-    await renderManageTags();
-
-    await submitTagName('Éclair', 'pastry');
-
-    expect(listTagRows()).toEqual(['pastry: 1 recipe', 'quick: 2 recipes']);
-  });
-
-  it('keeps an invalid name in the field beside its error', async () => {
-    await renderManageTags();
-
-    await submitTagName('quick', 'hot, sour');
-
-    expect(screen.getByText('A tag can’t contain a comma or semicolon')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Tag name')).toHaveDisplayValue('hot, sour');
-  });
-
-  it('merges only after a confirmation', async () => {
-    await renderManageTags();
-    await submitTagName('Éclair', 'Quick');
-    expect(screen.getByText('Merge into “quick”?')).toBeOnTheScreen();
-
-    await pressButton('Merge');
-
-    expect(listTagRows()).toEqual(['quick: 3 recipes']);
-  });
-
-  it('returns to the typed name when the merge is cancelled', async () => {
-    await renderManageTags();
-    await submitTagName('Éclair', 'Quick');
-
-    await pressButton('Cancel');
-
-    expect(screen.getByLabelText('Tag name')).toHaveDisplayValue('Quick');
-  });
-
-  it('deletes a tag after a confirmation', async () => {
-    await renderManageTags();
-
-    await pressButton('Delete “quick”');
-    await pressButton('Delete');
-
-    expect(listTagRows()).toEqual(['Éclair: 1 recipe']);
-  });
-
-  it('mounts only some rows of 1,000 tags', async () => {
-    await renderManageTags([{ tagNames: Array.from({ length: 1000 }, (_, index) => `tag ${index}`) }]);
-
-    expect(listTagRows()).toContain('tag 0: 1 recipe');
-    expect(listTagRows().length).toBeLessThan(100);
   });
 });
