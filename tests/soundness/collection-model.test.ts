@@ -5,6 +5,9 @@ import { createSystem } from './system';
 
 jest.mock('@noble/hashes/pbkdf2.js', () => jest.requireActual('@tests/support/native-pbkdf2'));
 
+// Shrinking a counterexample takes many times as long as a passing run.
+jest.setTimeout(900_000);
+
 /** Set SOUNDNESS_SEED to try other sequences. */
 const PARAMETERS = { seed: Number(process.env.SOUNDNESS_SEED ?? 1), numRuns: 40 };
 
