@@ -42,7 +42,8 @@ export function IncomingShareHandler(): ReactNode {
     queueRef.current.push(share);
     runWithoutDraft(() => closeDraftScreens(navigation), incomingShareStrings.draftGuardMessage);
     const isSheetOpen = sheetStore.getState().entries.some((entry) => entry.isOpen);
-    if (isSheetOpen && !stores.draft.getState().draft?.isDirty) showToast(incomingShareStrings.queued);
+    if (isSheetOpen && !stores.draft.getState().draft?.isDirty)
+      showToast(incomingShareStrings.queued, 'info');
     openNextShare();
   });
 

@@ -16,7 +16,7 @@ export function useEntitlementFeedback(isPurchaseSheetOpen: boolean): void {
           playSuccessHaptic();
           if (!isPurchaseSheetOpen) showToast(purchaseStrings.unlockedTitle);
         } else {
-          showToast(purchaseStrings.refunded);
+          showToast(purchaseStrings.refunded, 'info');
         }
       }),
     [store, isPurchaseSheetOpen],

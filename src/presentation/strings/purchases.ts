@@ -38,7 +38,7 @@ export const packFeatureStrings = {
   cookbooks: { title: 'Cookbooks', detail: 'Your own groups, order and covers' },
   mealPlan: { title: 'Meal plan', detail: 'Recipes for each day of the week' },
   units: { title: 'US and metric units', detail: 'On every recipe' },
-  bulkActions: { title: 'Edit many at once', detail: 'Retag, move or delete' },
+  bulkActions: { title: 'Edit many at once', detail: 'Hold a recipe to retag, move or delete' },
   pdf: { title: 'Print and PDF', detail: 'One cookbook or everything' },
 };
 

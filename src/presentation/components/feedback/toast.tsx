@@ -12,12 +12,12 @@ import { Icon } from '../media/icon';
 import { AppText } from '../text/app-text';
 import { useToastAnchorHeight } from './toast-anchor';
 
-const TOAST_DURATIONS_MS = { success: 2800, danger: 5000 };
+const TOAST_DURATIONS_MS = { success: 2800, info: 5000, danger: 5000 };
 
 /** The padding below a floating button or footer, and the gap above it. */
 const FOOTER_MARGIN = SPACING.lg + SPACING.md;
 
-export function showToast(message: string, type: 'success' | 'danger' = 'success'): void {
+export function showToast(message: string, type: keyof typeof TOAST_DURATIONS_MS = 'success'): void {
   showMessage({ message, type, duration: TOAST_DURATIONS_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -38,7 +38,7 @@ function Toast({ message }: MessageComponentProps): ReactNode {
   const color = isFailure ? 'onError' : 'background';
   return (
     <View role="alert" style={[styles.toast, isFailure && styles.failure, { marginBottom }]}>
-      <Icon name={isFailure ? 'alert-circle' : 'checkmark-circle'} size={20} color={color} />
+      <Icon name={message.type === 'success' ? 'checkmark-circle' : 'alert-circle'} size={20} color={color} />
       <AppText variant="calloutStrong" color={color} numberOfLines={4} style={styles.message}>
         {message.message}
       </AppText>

@@ -25,7 +25,7 @@ export function CompactRecipe({ recipe, caption }: CompactRecipeProps): ReactNod
           {recipe.title}
         </AppText>
         {captionText !== '' && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {captionText}
           </AppText>
         )}

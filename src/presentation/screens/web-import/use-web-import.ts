@@ -34,7 +34,7 @@ interface WebImport {
 function showImageFailure(failure: Failure): void {
   const { imageMissing } = webImportStrings;
   if (failure.kind === 'storageFull') showToast(`${describeFailure(failure)}. ${imageMissing}.`, 'danger');
-  else showToast(imageMissing);
+  else showToast(imageMissing, 'info');
 }
 
 export function useWebImport({ navigation, route }: RootScreenProps<'WebImport'>): WebImport {
