@@ -42,8 +42,15 @@ export function splitStepText(text: string): string[] {
 /** Reads only ISO 8601, in local time if it has no offset: "01/02/2024" is ambiguous. */
 export function parseIsoDate(text: string): string | undefined {
   if (!ISO_DATE.test(text)) return undefined;
-  // ECMAScript's date format requires the colon that an offset such as "+0100" lacks.
-  const date = dayjs(text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'));
+  // Hermes reads an offset only as "Z" or "+01:00", not as " UTC", " +0100" or "+01".
+  const date = dayjs(
+    text
+      .replace(/ (UTC|GMT)$/, 'Z')
+      .replace(
+        /(:[\d.]+) ?([+-]\d\d):?(\d\d)?$/,
+        (_match, time: string, hours: string, minutes: string = '00') => `${time}${hours}:${minutes}`,
+      ),
+  );
   return date.isValid() ? date.toISOString() : undefined;
 }
 
