@@ -30,6 +30,7 @@ test.describe('after a reload during the review of a shared page', () => {
 
   test('adding another recipe asks about the draft', async ({ app }) => {
     await app.runDevAction('Load 12 sample recipes');
+    await expect(page.getByTestId('recipe-card').first()).toBeVisible();
     await app.checkState('draft-library');
     await app.pressButton('Add');
     await app.pressButton('Manual');
@@ -44,7 +45,7 @@ test.describe('after a reload during the review of a shared page', () => {
     await app.fillField('Title', 'Lime Rice');
     await page.waitForTimeout(AUTOSAVE_DELAY_MS);
     await page.reload();
-    await expect(page.getByText('Changes not saved yet')).toBeVisible();
+    await expect(page.getByText('Unsaved changes')).toBeVisible();
     await app.checkState('draft-of-saved-recipe');
     for (const name of ['Lemon Rice', 'More', 'Delete recipe', 'Delete']) await app.pressButton(name);
     await app.pressButton('Resume draft');

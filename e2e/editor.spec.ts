@@ -4,6 +4,13 @@ import { installRenderRecorder } from './support/render-recorder';
 
 const PHOTO_PATHS = ['shakshuka', 'shakshuka-plated'].map(getPicturePath);
 
+async function addTwoPhotos(app: AppDriver) {
+  await app.pressButton('Add photos');
+  await app.pickFiles('Choose from gallery', PHOTO_PATHS);
+  await app.getControl('button', 'Reorder cover photo').waitFor();
+  await app.getControl('button', 'Reorder photo 2').waitFor();
+}
+
 function getPhotoUrl(app: AppDriver, photoName: string) {
   return app.getControl('button', `Reorder ${photoName}`).locator('img').last().getAttribute('src');
 }
@@ -73,8 +80,7 @@ test.describe('a new recipe', () => {
 
   test('reorders rows and photos by dragging', async ({ app, page }) => {
     const getHandle = (name: string) => app.getControl('button', `Reorder ${name}`);
-    await app.pressButton('Add photos');
-    await app.pickFiles('Choose from gallery', PHOTO_PATHS);
+    await addTwoPhotos(app);
     const secondPhotoUrl = await getPhotoUrl(app, 'photo 2');
     await app.fillField('Ingredient 1', '1 egg\n2 figs\n3 limes');
 
@@ -86,8 +92,7 @@ test.describe('a new recipe', () => {
   });
 
   test('reorders steps and photos by tapping', async ({ app, page }) => {
-    await app.pressButton('Add photos');
-    await app.pickFiles('Choose from gallery', PHOTO_PATHS);
+    await addTwoPhotos(app);
     const secondPhotoUrl = await getPhotoUrl(app, 'photo 2');
     await app.pressButton('Reorder photo 2');
     await app.pressButton('Use as cover');

@@ -4,12 +4,11 @@ import { CompactRecipe } from '@presentation/components/recipes/compact-recipe';
 import { unfinishedDraftStrings } from '@presentation/strings/capture';
 import type { ReactNode } from 'react';
 
-function formatDraftCaption({ baseUpdatedAt, ingredients, steps, photos }: RecipeDraft): string {
+function formatDraftCaption({ baseUpdatedAt, ingredients, steps }: RecipeDraft): string {
   if (baseUpdatedAt !== null) return unfinishedDraftStrings.editedRecipeCaption;
   return unfinishedDraftStrings.formatNewRecipeCaption({
     ingredient: listRowTexts(ingredients).length,
     step: listRowTexts(steps).length,
-    photo: photos.length,
   });
 }
 

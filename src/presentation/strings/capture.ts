@@ -3,16 +3,16 @@ import { formatCount } from './common';
 
 export const addOptionStrings = {
   manual: { title: 'Manual', subtitle: 'Type it in yourself' },
-  paste: { title: 'Paste', subtitle: 'From a note, message or email' },
-  url: { title: 'From web page', subtitle: 'Just the recipe, from its address' },
-  photo: { title: 'From photo', subtitle: 'A recipe card or a cookbook page' },
+  paste: { title: 'Paste', subtitle: 'A note, message or email' },
+  url: { title: 'From web page', subtitle: 'Just the recipe, from a link' },
+  photo: { title: 'From photo', subtitle: 'A card or a cookbook page' },
 } satisfies Record<SourceKind, { title: string; subtitle: string }>;
 
 export const unfinishedDraftStrings = {
   untitled: 'No title yet',
-  editedRecipeCaption: 'Changes not saved yet',
+  editedRecipeCaption: 'Unsaved changes',
   /** Returns, for example, "Draft · 5 ingredients · 1 step". */
-  formatNewRecipeCaption: (countsByNoun: Record<'ingredient' | 'step' | 'photo', number>): string => {
+  formatNewRecipeCaption: (countsByNoun: Record<'ingredient' | 'step', number>): string => {
     const counts = Object.entries(countsByNoun).filter(([, count]) => count > 0);
     return ['Draft', ...counts.map(([noun, count]) => formatCount(count, noun))].join(' · ');
   },

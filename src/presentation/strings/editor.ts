@@ -41,7 +41,7 @@ export const editorStrings = {
   sourceUrlPlaceholder: 'https://',
 
   discardNewTitle: 'Discard this recipe?',
-  discardNewMessage: 'It hasn’t been saved, so its text and photos will be removed.',
+  discardNewMessage: 'What you’ve added won’t be kept.',
   discardChangesTitle: 'Discard your changes?',
   discardChangesMessage: 'The recipe will stay as it was last saved.',
   discard: 'Discard',

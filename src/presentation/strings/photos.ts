@@ -15,7 +15,7 @@ export const photoStrings = {
   takePhotos: 'Take photos',
   takePhotosDetail: 'One, or several in a row',
   choosePhotos: 'Choose from gallery',
-  choosePhotosDetail: 'Your photos and screenshots',
+  choosePhotosDetail: 'Photos and screenshots',
   galleryDenied: 'Keepspoon needs gallery access to add the photos you choose. You can allow it in Settings.',
   openSettings: 'Open Settings',
 };

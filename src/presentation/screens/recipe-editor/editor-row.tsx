@@ -7,6 +7,7 @@ import { StepNumber } from '@presentation/components/recipes/step-number';
 import { editorStrings } from '@presentation/strings/editor';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SPACING } from '@presentation/theme/tokens';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '@presentation/theme/typography';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useDraftState } from './editor-context';
@@ -15,6 +16,7 @@ import { RowInput } from './row-input';
 import type { RowActions } from './use-row-actions';
 
 const AVERAGE_CHARACTER_WIDTH = 8;
+const INPUT_PADDING = 13;
 
 interface EditorRowProps {
   field: RowField;
@@ -45,6 +47,10 @@ export function EditorRow({
   const isStep = field === 'steps';
   const isFlagged = !isStep && !isFocused && isFlaggedLine(text);
   const isOnlyBlankRow = isOnlyRow && text === '';
+  const variant = rowNumber === null ? 'bodyStrong' : isStep ? 'step' : 'body';
+  // Centers the handle and the remove button on the first line of text.
+  const lineHeight = TEXT_STYLES[variant].lineHeight * Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
+  const firstLineStyle = { minHeight: lineHeight + 2 * INPUT_PADDING };
   // With this basis the marker stays beside a short line and wraps below a long one.
   const flexBasis = isFlagged ? text.length * AVERAGE_CHARACTER_WIDTH * fontScale : '100%';
 
@@ -52,7 +58,7 @@ export function EditorRow({
     <View
       style={[styles.row, isStep ? styles.card : index > 0 && styles.divided, isFocused && styles.focused]}
     >
-      <ReorderHandle itemLabel={label} index={index} style={styles.handle}>
+      <ReorderHandle itemLabel={label} index={index} style={[styles.handle, firstLineStyle]}>
         <Icon name="reorder-two-outline" size={20} color="textSecondary" />
         {isStep && rowNumber !== null && <StepNumber value={rowNumber} />}
       </ReorderHandle>
@@ -63,11 +69,11 @@ export function EditorRow({
           actions={actions}
           aria-label={label}
           placeholder={index === 0 ? strings.firstPlaceholder : strings.placeholder}
-          variant={rowNumber === null ? 'bodyStrong' : isStep ? 'step' : 'body'}
+          variant={variant}
           autoCapitalize={isStep ? 'sentences' : 'none'}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, isStep && styles.stepInput, { flexBasis }]}
+          style={[styles.input, firstLineStyle, { flexBasis }]}
         />
         {isFlagged && (
           <View style={styles.marker}>
@@ -82,14 +88,12 @@ export function EditorRow({
           diameter={32}
           label={editorStrings.formatRemoveLabel(label)}
           onPress={() => actions.deleteRow(rowKey)}
-          style={styles.remove}
+          style={firstLineStyle}
         />
       )}
     </View>
   );
 }
-
-const ROW_HEIGHT = 48;
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', backgroundColor: colors.surface },
@@ -97,7 +101,6 @@ const useStyles = createThemedStyles((colors) => ({
   card: { borderWidth: 1, borderColor: colors.divider, borderRadius: RADII.card },
   focused: { backgroundColor: colors.primaryContainer },
   handle: {
-    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -108,12 +111,9 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: ROW_HEIGHT,
-    paddingTop: 13,
-    paddingBottom: 13,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     textAlignVertical: 'top',
   },
-  stepInput: { paddingTop: 11, paddingBottom: 12 },
   marker: { maxWidth: '100%', marginTop: -SPACING.sm, marginBottom: SPACING.md, pointerEvents: 'none' },
-  remove: { minHeight: ROW_HEIGHT },
 }));

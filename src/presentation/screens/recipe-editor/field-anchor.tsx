@@ -24,7 +24,7 @@ export function FieldAnchor({ field, ...viewProps }: ViewProps & { field: Valida
   useEffect(() => {
     if (invalidDraft?.field !== field || contentRef.current === null) return;
     anchorRef.current?.measureLayout(contentRef.current, (_left, top) => {
-      scrollRef.current?.scrollTo({ y: Math.max(0, top - SPACING.lg), animated: !isMotionReduced });
+      scrollRef.current?.scrollTo({ y: Math.max(0, top - SPACING.sm), animated: !isMotionReduced });
     });
   }, [invalidDraft, field, scrollRef, contentRef, isMotionReduced]);
 

@@ -6,6 +6,8 @@ import { useEditor } from './editor-context';
 
 export type MoveHandler = (fromIndex: number, toIndex: number) => void;
 
+export const DRAG_ACTIVATION_DELAY_MS = 200;
+
 interface ReorderOptions {
   layout: ItemLayout;
   /** The number of movable items, which come first in `data`. */
@@ -33,6 +35,7 @@ export function ReorderGrid<Item>({
     <ReorderGridContext value={{ layout, itemCount, onMove }}>
       <Sortable.Grid
         customHandle
+        dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}
         scrollableRef={scrollRef}
         enableActiveItemSnap={false}
         inactiveItemOpacity={0.7}

@@ -6,9 +6,9 @@ import { Sheet } from '@presentation/components/sheets/sheet';
 import { AppText } from '@presentation/components/text/app-text';
 import { reorderStrings } from '@presentation/strings/reorder';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View, type AccessibilityActionEvent } from 'react-native';
+import { AccessibilityInfo, type AccessibilityActionEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { useReorderGrid } from './reorder-grid';
+import { DRAG_ACTIVATION_DELAY_MS, useReorderGrid } from './reorder-grid';
 
 interface ReorderHandleProps extends Pick<TouchableProps, 'style' | 'children'> {
   itemLabel: string;
@@ -33,14 +33,17 @@ export function ReorderHandle({ itemLabel, index, ...viewProps }: ReorderHandleP
     if (move !== undefined) applyMove(move);
   }
 
-  if (moves.length === 0) return <View {...viewProps} />;
   return (
     <Sortable.Handle>
       <Touchable
         aria-label={label}
+        aria-disabled={moves.length === 0}
         accessibilityActions={moves.map((move) => ({ name: move.name, label: move.label }))}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setIsSheetOpen(moves.length > 0)}
+        // With onLongPress set, the release that ends a drag does not call onPress.
+        onLongPress={() => undefined}
+        delayLongPress={DRAG_ACTIVATION_DELAY_MS}
         {...viewProps}
       />
       {isSheetOpen && (
