@@ -113,6 +113,9 @@ test.describe('with a cookbook of three recipes', () => {
 
     await expect(page.getByRole('dialog')).toBeHidden();
     await app.checkState('cookbook-gallery-cover');
+    await app.pressButton('Change cover');
+    await expect(app.getControl('radio', 'Current cover')).toBeChecked();
+    await app.checkState('cookbook-cover-current');
   });
 
   test('a bulk move to a new cookbook can take recipes out of their old one', async ({ app, page }) => {
@@ -166,10 +169,13 @@ test.describe('with a cookbook of three recipes', () => {
 
 test('a cookbook is created, renamed and deleted', async ({ app, page }) => {
   await openCookbooks(app);
+  await expect(page.getByText('Start your first cookbook')).toBeVisible();
   await app.checkState('cookbooks-empty');
   await createCookbook(app, 'Baking');
+  await expect(page.getByText('No recipes here yet')).toBeVisible();
   await app.checkState('cookbook-empty');
   await app.pressButton('Add recipes');
+  await expect(page.getByText('No recipes to choose from')).toBeVisible();
   await app.checkState('picker-empty');
   await app.pressButton('Done');
   await app.pressButton('Cookbook options');

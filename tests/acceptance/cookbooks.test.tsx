@@ -96,8 +96,8 @@ describe('a cookbook', () => {
   });
 
   it.each([
-    ['moveUp', ['Bean Soup', 'Apple Pie', 'Dal']],
-    ['moveDown', ['Apple Pie', 'Dal', 'Bean Soup']],
+    ['moveEarlier', ['Bean Soup', 'Apple Pie', 'Dal']],
+    ['moveLater', ['Apple Pie', 'Dal', 'Bean Soup']],
   ])('reorders on the screen reader action %s', async (actionName, expectedTitles) => {
     await renderCookbook();
     const row = screen.getAllByTestId('cookbook-recipe')[1];

@@ -26,6 +26,7 @@ export const cookbookStrings = {
     count === 0 ? 'No recipes yet' : formatCount(count, 'recipe'),
   emptyTitle: 'Start your first cookbook',
   emptyMessage: 'Gather recipes for weeknights, holidays or someone you love, in the order you like.',
+  noCookbooks: 'You have no cookbooks yet. Start one here.',
   newCookbook: 'New cookbook',
   nameLabel: 'Name',
   namePlaceholder: 'Weeknights, Baking, Grandma’s…',
@@ -67,12 +68,6 @@ export const cookbookDetailStrings = {
   deleteMessage: 'Only the cookbook is deleted. Its recipes stay in your library.',
   deleted: 'Cookbook deleted',
   formatRecipeOptions: (title: string): string => `Options for ${title}`,
-  moves: {
-    moveToTop: 'Move to top',
-    moveUp: 'Move up',
-    moveDown: 'Move down',
-    moveToBottom: 'Move to bottom',
-  },
   formatMoved: (title: string, index: number, count: number): string =>
     `${title} is now ${formatInteger(index + 1)} of ${formatInteger(count)}`,
   removeRecipe: 'Remove from cookbook',
@@ -87,7 +82,7 @@ export const coverStrings = {
   mosaic: 'Automatic',
   mosaicDescription: 'A mosaic of its recipes’ photos',
   recipePhotos: 'Recipe photos',
-  noRecipePhotos: 'Photos of this cookbook’s recipes will show here.',
+  noRecipePhotos: 'Once its recipes have photos, you can choose one of those too.',
   formatPhotoLabel: (recipeTitle: string, index: number): string =>
     `${recipeTitle}, photo ${formatInteger(index + 1)}`,
   changed: 'Cover changed',

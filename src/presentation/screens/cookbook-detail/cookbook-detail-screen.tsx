@@ -45,9 +45,11 @@ function UnlockedCookbookScreen({ cookbookId }: { cookbookId: string }): ReactNo
     );
   }
   const { cookbook, recipes } = detail;
+  // In a short window, a blank cover would push the empty state's button outside the viewport.
+  const hasHeader = recipes.length > 0 || cookbook.coverPhotoUri !== null;
   return (
     <Screen>
-      <BarHeader title={isScrolled ? cookbook.name : strings.title}>
+      <BarHeader title={isScrolled || !hasHeader ? cookbook.name : strings.title}>
         <IconButton
           icon="ellipsis-horizontal"
           label={strings.options}
@@ -57,7 +59,9 @@ function UnlockedCookbookScreen({ cookbookId }: { cookbookId: string }): ReactNo
       <CookbookRecipeList
         detail={detail}
         header={
-          <CookbookHeader cookbook={cookbook} onChangeCover={openCoverSheet} onAddRecipes={openPicker} />
+          hasHeader ? (
+            <CookbookHeader cookbook={cookbook} onChangeCover={openCoverSheet} onAddRecipes={openPicker} />
+          ) : undefined
         }
         emptyState={
           <EmptyState icon="restaurant-outline" title={strings.emptyTitle} message={strings.emptyMessage}>

@@ -5,7 +5,7 @@ import { SkeletonBlock } from '@presentation/components/feedback/skeleton';
 import { AppText } from '@presentation/components/text/app-text';
 import { CookbookCover } from '@presentation/screens/cookbooks/cookbook-cover';
 import { cookbookDetailStrings, cookbookStrings, coverStrings } from '@presentation/strings/cookbooks';
-import { RADII, SPACING } from '@presentation/theme/tokens';
+import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,21 +19,17 @@ interface CookbookHeaderProps {
 export function CookbookHeader({ cookbook, onChangeCover, onAddRecipes }: CookbookHeaderProps): ReactNode {
   const navigation = useNavigation();
   const hasRecipes = cookbook.recipeCount > 0;
-  // On a small phone, a blank cover would push the empty state's button outside the viewport.
-  const isCoverShown = hasRecipes || cookbook.coverPhotoUri !== null;
   return (
     <View style={styles.header}>
-      {isCoverShown && (
-        <View>
-          <CookbookCover cookbook={cookbook} iconSize={56} isLarge style={styles.cover} />
-          <IconButton
-            icon="image-outline"
-            label={coverStrings.changeCover}
-            onPress={onChangeCover}
-            style={styles.coverButton}
-          />
-        </View>
-      )}
+      <View>
+        <CookbookCover cookbook={cookbook} iconSize={56} isLarge style={styles.cover} />
+        <IconButton
+          icon="image-outline"
+          label={coverStrings.changeCover}
+          onPress={onChangeCover}
+          style={styles.coverButton}
+        />
+      </View>
       <View>
         <AppText role="heading" variant="recipeTitle">
           {cookbook.name}
@@ -82,5 +78,5 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   skeletonName: { width: '55%', height: 28, marginVertical: SPACING.md },
-  skeletonActions: { height: 48, borderRadius: RADII.control },
+  skeletonActions: { height: SIZES.row, borderRadius: RADII.control },
 });

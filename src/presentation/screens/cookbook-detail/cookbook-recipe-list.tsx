@@ -20,7 +20,7 @@ const CELL_ANIMATIONS = { opacity: 1 };
 
 interface CookbookRecipeListProps {
   detail: CookbookDetail;
-  header: ReactElement;
+  header?: ReactElement;
   emptyState: ReactElement;
   /** Reports whether the list is scrolled past its header and first row. */
   onScrolledChange: (isScrolled: boolean) => void;

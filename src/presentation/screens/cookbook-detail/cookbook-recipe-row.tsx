@@ -2,6 +2,7 @@ import type { RecipeSummary } from '@domain/recipes/recipe';
 import { IconButton } from '@presentation/components/buttons/icon-button';
 import { Touchable } from '@presentation/components/buttons/touchable';
 import { Card } from '@presentation/components/layout/card';
+import { listItemMoves } from '@presentation/components/lists/item-moves';
 import { Icon } from '@presentation/components/media/icon';
 import { CompactRecipe } from '@presentation/components/recipes/compact-recipe';
 import { playImpactHaptic } from '@presentation/haptics';
@@ -12,7 +13,6 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
-import { listRecipeMoves } from './recipe-moves';
 
 interface CookbookRecipeRowProps {
   recipe: RecipeSummary;
@@ -34,7 +34,7 @@ export function CookbookRecipeRow({
   const navigation = useNavigation();
   const dragRow = useReorderableDrag();
   const isDragged = useIsActive();
-  const moves = listRecipeMoves(index, recipeCount);
+  const moves = listItemMoves('list', index, recipeCount);
 
   function startDrag(): void {
     // A press can reach a busy JavaScript thread after the touch has ended, and that drag would never end.

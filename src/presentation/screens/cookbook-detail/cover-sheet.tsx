@@ -38,8 +38,8 @@ export function CoverSheet({ cookbook, onClose }: CoverSheetProps): ReactNode {
   const hasUnlistedCover =
     coverPhotoUri !== null && candidates?.every(({ fileUri }) => fileUri !== coverPhotoUri);
 
-  const header = (
-    <View style={styles.header}>
+  const options = (
+    <>
       <RowGroup>
         {hasUnlistedCover && (
           <OptionRow
@@ -67,23 +67,22 @@ export function CoverSheet({ cookbook, onClose }: CoverSheetProps): ReactNode {
         onPress={pickGalleryCover}
       />
       {isGalleryDenied && <GalleryDeniedBanner />}
-      <Section label={coverStrings.recipePhotos}>
-        {candidates?.length === 0 && (
-          <AppText variant="callout" color="textSecondary">
-            {coverStrings.noRecipePhotos}
-          </AppText>
-        )}
-      </Section>
-    </View>
+    </>
   );
+  const footer = <Button variant="neutral" label={commonStrings.cancel} onPress={onClose} />;
 
+  if (cookbook.mosaicFileUris.length === 0) {
+    return (
+      <Sheet title={coverStrings.title} footer={footer} onClose={onClose}>
+        {options}
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {coverStrings.noRecipePhotos}
+        </AppText>
+      </Sheet>
+    );
+  }
   return (
-    <Sheet
-      title={coverStrings.title}
-      isFullHeight
-      footer={<Button variant="neutral" label={commonStrings.cancel} onPress={onClose} />}
-      onClose={onClose}
-    >
+    <Sheet title={coverStrings.title} isFullHeight footer={footer} onClose={onClose}>
       <FlashList
         data={candidates}
         keyExtractor={(candidate) => candidate.fileUri}
@@ -101,7 +100,12 @@ export function CoverSheet({ cookbook, onClose }: CoverSheetProps): ReactNode {
         )}
         numColumns={COLUMN_COUNT}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {options}
+            <Section label={coverStrings.recipePhotos} />
+          </View>
+        }
         contentContainerStyle={styles.content}
       />
     </Sheet>

@@ -1,12 +1,12 @@
 import { removeRecipeFromCookbook } from '@application/cookbooks/edit-cookbook-recipes';
 import { showResultToast } from '@presentation/components/feedback/toast';
+import { listItemMoves } from '@presentation/components/lists/item-moves';
 import { ListRow } from '@presentation/components/lists/list-row';
 import { RowGroup } from '@presentation/components/lists/row-group';
 import { Sheet } from '@presentation/components/sheets/sheet';
 import { useAppContext } from '@presentation/hooks/use-app-context';
 import { cookbookDetailStrings } from '@presentation/strings/cookbooks';
 import type { ReactNode } from 'react';
-import { listRecipeMoves } from './recipe-moves';
 import type { CookbookDetail } from './use-cookbook-detail';
 
 interface RecipeOptionsSheetProps {
@@ -36,7 +36,7 @@ export function RecipeOptionsSheet({ detail, recipeId, onClose }: RecipeOptionsS
   return (
     <Sheet title={recipe.title} onClose={onClose}>
       <RowGroup>
-        {listRecipeMoves(index, recipes.length).map(({ name, label, icon, targetIndex }) => (
+        {listItemMoves('list', index, recipes.length).map(({ name, label, icon, targetIndex }) => (
           <ListRow
             key={name}
             icon={icon}

@@ -23,7 +23,7 @@ export function CookbookOptions({ role, options, onPress, onCreate }: CookbookOp
     <>
       {options.length === 0 && (
         <AppText variant="callout" color="textSecondary" isCentered>
-          {cookbookStrings.emptyMessage}
+          {cookbookStrings.noCookbooks}
         </AppText>
       )}
       <Button variant="dashed" icon="add" label={cookbookStrings.newCookbook} onPress={onCreate} />
