@@ -121,8 +121,9 @@ export const collectionImportStrings = {
       ],
       ' and ',
     ),
-  organizationFound: 'Any that you don’t have yet are added',
+  organizationFound: 'New ones are added too',
   organizationAdded: 'Added from this file too',
+  organizationLocked: 'Kept until you unlock the Cookbook Pack',
   formatImportLabel: (count: number): string =>
     count === 0 ? 'Import cookbooks and plans' : `Import ${formatRecipeCount(count)}`,
 
@@ -136,7 +137,6 @@ export const collectionImportStrings = {
   stoppedTitle: 'Import stopped',
   resume: 'Import the rest',
   importAnotherFile: 'Import another file',
-  openLibrary: 'Go to Library',
 
   countLabels: {
     pending: 'New',

@@ -1,11 +1,12 @@
 import type { ImportOutcome } from '@application/collection-import/import-collection';
 import { Button } from '@presentation/components/buttons/button';
+import { OpenLibraryButton } from '@presentation/components/buttons/open-library-button';
 import { Banner } from '@presentation/components/feedback/banner';
 import { ScreenBody } from '@presentation/components/layout/screen-body';
+import { useEntitlementGate } from '@presentation/hooks/use-entitlement-gate';
 import { collectionImportStrings as strings } from '@presentation/strings/collection-import';
 import { commonStrings } from '@presentation/strings/common';
 import { describeFailure } from '@presentation/strings/failures';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { OrganizationCard } from './organization-card';
 import { AddedRow, FailedRow, MissingPhotosRow, PendingRow, SkippedRow } from './result-rows';
@@ -21,24 +22,23 @@ interface ReportStepProps {
 }
 
 export function ReportStep({ outcome, progress, onResume, onChooseFile }: ReportStepProps): ReactNode {
-  const navigation = useNavigation();
+  const { isUnlocked } = useEntitlementGate();
   const { job, failure, mergedCounts } = outcome;
   const { pending, added, skipped, failed } = job;
   const { countLabels, sectionLabels } = strings;
   const isStopped = pending.length > 0 || job.collection !== null;
   const hasFailed = failure !== null || (!isStopped && added.length === 0 && failed.length > 0);
   const statusIcon = isStopped ? 'pause' : 'checkmark';
-  const openLibrary = (): void => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });
 
   const buttons = isStopped ? (
     <>
       {failure && <Banner tone="error" message={describeFailure(failure)} />}
       <Button label={failure ? commonStrings.tryAgain : strings.resume} onPress={onResume} />
-      <Button variant="text" isCompact label={strings.openLibrary} onPress={openLibrary} />
+      <OpenLibraryButton variant="text" isCompact />
     </>
   ) : (
     <>
-      <Button label={strings.openLibrary} onPress={openLibrary} />
+      <OpenLibraryButton />
       <Button variant="text" isCompact label={strings.importAnotherFile} onPress={onChooseFile} />
     </>
   );
@@ -48,7 +48,7 @@ export function ReportStep({ outcome, progress, onResume, onChooseFile }: Report
       <SummaryCard
         job={job}
         icon={hasFailed ? 'alert' : statusIcon}
-        tone={hasFailed ? 'warning' : 'primary'}
+        tone={hasFailed ? 'error' : 'primary'}
         title={isStopped ? strings.stoppedTitle : strings.formatAddedTitle(added.length)}
         counts={[
           { label: countLabels.added, count: added.length, color: 'primary' },
@@ -56,7 +56,12 @@ export function ReportStep({ outcome, progress, onResume, onChooseFile }: Report
           { label: countLabels.failed, count: failed.length, color: 'error' },
         ]}
       />
-      {mergedCounts && <OrganizationCard counts={mergedCounts} detail={strings.organizationAdded} />}
+      {mergedCounts && (
+        <OrganizationCard
+          counts={mergedCounts}
+          detail={isUnlocked ? strings.organizationAdded : strings.organizationLocked}
+        />
+      )}
       <ResultSection label={sectionLabels.remaining} items={pending} Row={PendingRow} />
       <ResultSection label={sectionLabels.failed} items={failed} Row={FailedRow} />
       <ResultSection

@@ -1,30 +1,30 @@
 import type { AddedRecipe, SkippedRecipe, StagedRecipe } from '@application/collection-import/import-job';
 import type { FailedItem } from '@domain/collection-import/collection-item';
 import { countListItems } from '@domain/ingredients/count-list-items';
-import { Icon, type IconName } from '@presentation/components/media/icon';
+import { Icon } from '@presentation/components/media/icon';
+import { Thumbnail } from '@presentation/components/media/thumbnail';
 import { CompactRecipe } from '@presentation/components/recipes/compact-recipe';
 import { AppText } from '@presentation/components/text/app-text';
 import {
   skipReasonMessages,
   collectionImportStrings as strings,
 } from '@presentation/strings/collection-import';
-import type { ColorName } from '@presentation/theme/colors';
-import { SPACING } from '@presentation/theme/tokens';
+import { DURATIONS_MS, RADII, SPACING } from '@presentation/theme/tokens';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeImportFailure } from './describe-import-failure';
 
 interface StatusRowProps {
-  icon: IconName;
-  iconColor: ColorName;
+  leading: ReactNode;
   title: string;
   detail: string;
 }
 
-function StatusRow({ icon, iconColor, title, detail }: StatusRowProps): ReactNode {
+function StatusRow({ leading, title, detail }: StatusRowProps): ReactNode {
   return (
     <View accessible style={styles.statusRow}>
-      <Icon name={icon} color={iconColor} />
+      {leading}
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
@@ -37,20 +37,38 @@ function StatusRow({ icon, iconColor, title, detail }: StatusRowProps): ReactNod
   );
 }
 
+/** The placeholder stays visible when `uri` is undefined or cannot be decoded. */
+function StagedPhoto({ uri }: { uri: string | undefined }): ReactNode {
+  return (
+    <View style={styles.stagedPhoto}>
+      <Thumbnail fileUri={null} logoSize={22} style={StyleSheet.absoluteFill} />
+      {uri !== undefined && (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          cachePolicy="none"
+          transition={DURATIONS_MS.imageFade}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
 export function PendingRow({ item }: { item: StagedRecipe }): ReactNode {
   const detail = strings.formatContents(
     countListItems(item.ingredients),
     countListItems(item.steps),
     item.photoUris.length,
   );
-  return <StatusRow icon="document-text-outline" iconColor="primary" title={item.title} detail={detail} />;
+  return <StatusRow leading={<StagedPhoto uri={item.photoUris[0]} />} title={item.title} detail={detail} />;
 }
 
 export function SkippedRow({ item }: { item: SkippedRecipe }): ReactNode {
   return (
     <StatusRow
-      icon="copy-outline"
-      iconColor="textSecondary"
+      leading={<Icon name="copy-outline" color="textSecondary" />}
       title={item.title}
       detail={skipReasonMessages[item.reason]}
     />
@@ -60,8 +78,7 @@ export function SkippedRow({ item }: { item: SkippedRecipe }): ReactNode {
 export function FailedRow({ item }: { item: FailedItem }): ReactNode {
   return (
     <StatusRow
-      icon="alert-circle-outline"
-      iconColor="error"
+      leading={<Icon name="alert-circle-outline" color="error" />}
       title={item.title || strings.unknownTitle}
       detail={describeImportFailure(item.failure)}
     />
@@ -70,7 +87,9 @@ export function FailedRow({ item }: { item: FailedItem }): ReactNode {
 
 export function MissingPhotosRow({ item }: { item: AddedRecipe }): ReactNode {
   const detail = strings.formatMissingPhotos(item.missingPhotoCount);
-  return <StatusRow icon="image-outline" iconColor="warning" title={item.title} detail={detail} />;
+  return (
+    <StatusRow leading={<Icon name="image-outline" color="warning" />} title={item.title} detail={detail} />
+  );
 }
 
 export function AddedRow({ item }: { item: AddedRecipe }): ReactNode {
@@ -89,6 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  stagedPhoto: { width: 44, height: 44, overflow: 'hidden', borderRadius: RADII.control },
   texts: { flex: 1, gap: 1 },
   addedRow: { flexDirection: 'row', padding: SPACING.sm, paddingEnd: 14 },
 });

@@ -24,13 +24,15 @@ export function ResultSection<Item>({ label, items, Row }: ResultSectionProps<It
   const closeSheet = (): void => setIsSheetOpen(false);
 
   if (items.length === 0) return null;
+  // The button takes the space of one row, so it never replaces only one.
+  const inlineItems = items.length > INLINE_ROW_COUNT + 1 ? items.slice(0, INLINE_ROW_COUNT) : items;
   return (
     <Section label={label} count={items.length}>
       <RowGroup>
-        {items.slice(0, INLINE_ROW_COUNT).map((item, index) => (
+        {inlineItems.map((item, index) => (
           <Row key={index} item={item} />
         ))}
-        {items.length > INLINE_ROW_COUNT && (
+        {items.length > inlineItems.length && (
           <Button
             variant="text"
             label={strings.formatShowAllLabel(items.length)}
@@ -42,7 +44,7 @@ export function ResultSection<Item>({ label, items, Row }: ResultSectionProps<It
         <Sheet
           title={label}
           isFullHeight
-          footer={<Button variant="neutral" label={commonStrings.done} onPress={closeSheet} />}
+          footer={<Button label={commonStrings.done} onPress={closeSheet} />}
           onClose={closeSheet}
         >
           <FlashList
