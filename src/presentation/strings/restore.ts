@@ -28,8 +28,7 @@ export const restoreStrings = {
   fileSection: 'Backup file',
   changeFile: 'Choose another file',
   passphraseHint: 'The one you chose when you made this backup.',
-  damagedHint:
-    'The passphrase opens the start of this file, so the rest is damaged or cut off. Try another copy.',
+  damagedHint: 'Your passphrase is right, but the file is damaged or cut off. Try another copy.',
   open: 'Open backup',
   opening: { title: 'Opening the backup', ...STOP_STRINGS },
   contentsSection: 'In this backup',
@@ -62,5 +61,4 @@ export const restoreStrings = {
   formatSkipped: (count: number): string => `${formatInteger(count)} skipped`,
   keptForLater:
     'Your cookbooks and meal plan are kept, and appear once you unlock the Cookbook Pack or restore your purchase.',
-  openLibrary: 'Go to Library',
 };

@@ -7,18 +7,19 @@ import { restoreStrings } from '@presentation/strings/restore';
 import { DURATIONS_MS, SPACING } from '@presentation/theme/tokens';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CountGrid } from '../export-backup/count-grid';
 
 const PREVIEW_PHOTO_COUNT = 4;
 const PREVIEW_TITLE_COUNT = 20;
 
-/** In a shorter window, the photos would push the restore modes out of the viewport. */
-const PHOTOS_MIN_WINDOW_HEIGHT = 720;
+interface BackupContentsProps {
+  backup: StagedBackup;
+  showsPhotos: boolean;
+}
 
 /** Shows the date, the counts and the latest recipes, so that the user can recognize the backup. */
-export function BackupContents({ backup }: { backup: StagedBackup }): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+export function BackupContents({ backup, showsPhotos }: BackupContentsProps): ReactNode {
   const { collection, contentUri } = backup;
   const latestRecipes = [...collection.recipes].reverse();
   const photos = latestRecipes.flatMap((recipe) => recipe.photos[0] ?? []).slice(0, PREVIEW_PHOTO_COUNT);
@@ -26,7 +27,7 @@ export function BackupContents({ backup }: { backup: StagedBackup }): ReactNode 
 
   return (
     <Card>
-      {photos.length > 0 && height / fontScale >= PHOTOS_MIN_WINDOW_HEIGHT && (
+      {showsPhotos && photos.length > 0 && (
         <View style={styles.photos}>
           {photos.map((photo) => (
             <Image

@@ -1,5 +1,5 @@
 import type { MergeReport } from '@domain/backup/plan-merge';
-import { Button } from '@presentation/components/buttons/button';
+import { OpenLibraryButton } from '@presentation/components/buttons/open-library-button';
 import { Banner } from '@presentation/components/feedback/banner';
 import { EmptyState } from '@presentation/components/feedback/empty-state';
 import { ScreenBody } from '@presentation/components/layout/screen-body';
@@ -11,7 +11,6 @@ import { useEntitlementGate } from '@presentation/hooks/use-entitlement-gate';
 import { COUNT_NAMES } from '@presentation/strings/backup';
 import { restoreStrings } from '@presentation/strings/restore';
 import { SPACING } from '@presentation/theme/tokens';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COUNT_ICONS } from '../export-backup/count-grid';
@@ -22,7 +21,6 @@ function describeOutcome({ added, skipped }: MergeReport): { title: string; mess
 }
 
 export function ReportStep({ report }: { report: MergeReport }): ReactNode {
-  const navigation = useNavigation();
   const { isUnlocked } = useEntitlementGate();
   const { added, skipped } = report;
   const outcome = describeOutcome(report);
@@ -31,12 +29,8 @@ export function ReportStep({ report }: { report: MergeReport }): ReactNode {
   useAnnouncement(outcome.title);
   useEffect(() => playSuccessHaptic(), []);
 
-  function openLibrary(): void {
-    navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });
-  }
-
   return (
-    <ScreenBody footer={<Button label={restoreStrings.openLibrary} onPress={openLibrary} />}>
+    <ScreenBody footer={<OpenLibraryButton />}>
       <View style={styles.report}>
         {/* The wrapper keeps EmptyState from growing away from the counts. */}
         <View>

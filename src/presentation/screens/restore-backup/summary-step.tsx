@@ -11,9 +11,13 @@ import { ConfirmSheet } from '@presentation/components/sheets/confirm-sheet';
 import { describeFailure } from '@presentation/strings/failures';
 import { restoreStrings } from '@presentation/strings/restore';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { BackupProgressCard } from '../export-backup/backup-progress-card';
 import { BackupContents } from './backup-contents';
 import type { Restore } from './use-restore';
+
+/** In a shorter window, the photos would push the restore modes outside the viewport. */
+const PHOTOS_MIN_WINDOW_HEIGHT = 720;
 
 const MODE_OPTIONS = [
   { mode: 'merge', icon: 'add-circle-outline' },
@@ -28,6 +32,7 @@ interface SummaryStepProps {
 
 export function SummaryStep({ restore, backup, localCounts }: SummaryStepProps): ReactNode {
   const { failure, operation } = restore;
+  const { height, fontScale } = useWindowDimensions();
   const [selectedMode, setSelectedMode] = useState<RestoreMode>('merge');
   const [isConfirming, setIsConfirming] = useState(false);
   const isLocalEmpty = isCollectionEmpty(localCounts);
@@ -38,7 +43,7 @@ export function SummaryStep({ restore, backup, localCounts }: SummaryStepProps):
   }
 
   function submitMode(): void {
-    // With nothing to remove, Replace needs no question, and it also restores the unit system.
+    // With nothing to remove, Replace needs no confirmation, and it also restores the unit system.
     if (isLocalEmpty) applyBackup('replace');
     else if (selectedMode === 'merge') applyBackup('merge');
     else setIsConfirming(true);
@@ -59,7 +64,10 @@ export function SummaryStep({ restore, backup, localCounts }: SummaryStepProps):
   return (
     <ScreenBody footer={footer}>
       <Section label={restoreStrings.contentsSection}>
-        <BackupContents backup={backup} />
+        <BackupContents
+          backup={backup}
+          showsPhotos={isLocalEmpty || height / fontScale >= PHOTOS_MIN_WINDOW_HEIGHT}
+        />
       </Section>
       {!isLocalEmpty && !operation.isRunning && (
         <Section label={restoreStrings.modeSection}>
