@@ -11,7 +11,7 @@ export function TileCaption({ title, caption }: { title: string; caption: string
         {title}
       </AppText>
       {caption !== '' && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {caption}
         </AppText>
       )}

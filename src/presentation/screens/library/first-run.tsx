@@ -19,11 +19,13 @@ import { useWindowDimensions, View } from 'react-native';
 
 /** Breaks the title after its dash. */
 const TITLE_MAX_WIDTH = 210;
+/** In a shorter window the logo would push the add options out of view. */
+const LOGO_MIN_WINDOW_HEIGHT = 720;
 
 export function FirstRun(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [isImportSheetOpen, setIsImportSheetOpen] = useState(false);
 
   function openScreen(screenName: 'RestoreBackup' | 'CollectionImport'): void {
@@ -37,11 +39,13 @@ export function FirstRun(): ReactNode {
       <DraftBanner />
       <ScreenBody>
         <View style={styles.introduction}>
-          <View style={styles.outerDisc}>
-            <View style={styles.innerDisc}>
-              <Logo size={64} color="onPrimary" />
+          {height / fontScale >= LOGO_MIN_WINDOW_HEIGHT && (
+            <View style={styles.outerDisc}>
+              <View style={styles.innerDisc}>
+                <Logo size={64} color="onPrimary" />
+              </View>
             </View>
-          </View>
+          )}
           <AppText
             role="heading"
             variant="stateTitle"

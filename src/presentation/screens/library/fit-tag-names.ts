@@ -1,5 +1,5 @@
 // Estimates, in points: measuring the tags of every row would cost a second layout pass while scrolling.
-const CHARACTER_WIDTH = 6;
+const CHARACTER_WIDTH = 6.6;
 const PILL_SPACING = 25;
 const OVERFLOW_PILL_WIDTH = 38;
 

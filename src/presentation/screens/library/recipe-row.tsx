@@ -13,7 +13,7 @@ import { fitTagNames } from './fit-tag-names';
 export const ROW_THUMBNAIL_SIZE = 88;
 
 /** The thumbnail and the paddings. */
-const NON_TEXT_WIDTH = ROW_THUMBNAIL_SIZE + 38;
+const NON_TEXT_WIDTH = ROW_THUMBNAIL_SIZE + 44;
 const SELECTION_MARK_WIDTH = 40;
 
 interface RecipeRowProps {
