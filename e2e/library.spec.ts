@@ -9,7 +9,11 @@ test('a fresh install shows the first-run screen', async ({ app, page }) => {
 });
 
 test.describe('with the sample recipes', () => {
-  test.beforeEach(({ app }) => app.runDevAction('Load 12 sample recipes'));
+  test.beforeEach(async ({ app, page }) => {
+    await app.runDevAction('Load 12 sample recipes');
+    await expect(page.getByText('12 recipes')).toBeVisible();
+    await expect(app.getControl('button', 'Shakshuka')).toBeVisible();
+  });
 
   test('search finds a recipe without its accent', async ({ app, page }) => {
     await app.checkState('library-list');

@@ -26,7 +26,7 @@ export const recipeSearchStrings = {
   placeholder: 'Search titles, tags, ingredients',
   formatTagFilterLabel: (tagName: string, count: number): string => `${tagName}, ${formatRecipeCount(count)}`,
   noResultsTitle: 'No recipes match',
-  noResultsMessage: 'Try fewer words, or another ingredient or tag.',
+  noResultsMessage: 'Try fewer words or another tag.',
   clearFilter: 'Show all recipes',
 };
 

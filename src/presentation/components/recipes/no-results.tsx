@@ -5,11 +5,20 @@ import { ScrollView } from 'react-native';
 import { Button } from '../buttons/button';
 import { EmptyState } from '../feedback/empty-state';
 
+interface NoResultsProps {
+  bottomPadding: number;
+  onClearFilter: () => void;
+}
+
 /** Stays at the top of its space, because the keyboard is usually open. */
-export function NoResults({ onClearFilter }: { onClearFilter: () => void }): ReactNode {
+export function NoResults({ bottomPadding, onClearFilter }: NoResultsProps): ReactNode {
   useAnnouncement(recipeSearchStrings.noResultsTitle);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom: bottomPadding }}
+    >
       <EmptyState
         icon="search-outline"
         title={recipeSearchStrings.noResultsTitle}

@@ -35,7 +35,8 @@ export function RecipeResultList({
   const isLoading =
     search.recipes === undefined || (search.recipes.length === 0 && !isFilterActive(search.query));
   if (isLoading) return <RecipeListSkeleton thumbnailSize={skeletonThumbnailSize} />;
-  if (search.recipes?.length === 0) return <NoResults onClearFilter={() => search.setFilter(EMPTY_FILTER)} />;
+  if (search.recipes?.length === 0)
+    return <NoResults bottomPadding={bottomPadding} onClearFilter={() => search.setFilter(EMPTY_FILTER)} />;
   return (
     <FlashList
       ref={listRef}

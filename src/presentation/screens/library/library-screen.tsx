@@ -14,7 +14,6 @@ import { useLibrary } from './use-library';
 export function LibraryScreen(screenProps: TabScreenProps<'Library'>): ReactNode {
   const { search, selection, totalCount, resultIds } = useLibrary(screenProps);
   const { isSelecting } = selection;
-  const hasNoResults = search.recipes?.length === 0;
 
   if (totalCount === 0) return <FirstRun />;
   return (
@@ -28,7 +27,7 @@ export function LibraryScreen(screenProps: TabScreenProps<'Library'>): ReactNode
         <DraftBanner />
         <RecipeFilterBar filter={search.query} onChange={search.setFilter} />
         <LibraryResults search={search} selection={selection} />
-        {!isSelecting && !hasNoResults && <AddRecipeButton />}
+        {!isSelecting && <AddRecipeButton />}
       </Screen>
       {isSelecting && <SelectionBar selection={selection} resultIds={resultIds} />}
     </>
