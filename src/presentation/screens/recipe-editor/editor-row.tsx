@@ -108,9 +108,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
   blankContent: { paddingEnd: SPACING.md },
+  // Yoga ignores the flexBasis of a sole child that both grows and shrinks, so maxWidth limits it instead.
   input: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     paddingTop: INPUT_PADDING,
     paddingBottom: INPUT_PADDING,
     textAlignVertical: 'top',
