@@ -14,6 +14,8 @@ import { useLibrary } from './use-library';
 export function LibraryScreen(screenProps: TabScreenProps<'Library'>): ReactNode {
   const { search, selection, totalCount, resultIds } = useLibrary(screenProps);
   const { isSelecting } = selection;
+  // Until the count is known the first-run screen may replace this one, which would close any open sheet.
+  const isLoaded = totalCount !== undefined;
 
   if (totalCount === 0) return <FirstRun />;
   return (
@@ -24,10 +26,10 @@ export function LibraryScreen(screenProps: TabScreenProps<'Library'>): ReactNode
         ) : (
           <LibraryHeader filter={search.query} totalCount={totalCount} />
         )}
-        <DraftBanner />
+        {isLoaded && <DraftBanner />}
         <RecipeFilterBar filter={search.query} onChange={search.setFilter} />
         <LibraryResults search={search} selection={selection} />
-        {!isSelecting && <AddRecipeButton />}
+        {isLoaded && !isSelecting && <AddRecipeButton />}
       </Screen>
       {isSelecting && <SelectionBar selection={selection} resultIds={resultIds} />}
     </>
