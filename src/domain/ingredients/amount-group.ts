@@ -18,7 +18,7 @@ export interface AmountGroup {
   last: Amount;
 }
 
-const GROUP_JOINERS = createWordSet(
+export const GROUP_JOINERS = createWordSet(
   ...QUALIFIERS,
   ...OPENING_BRACKETS,
   ...ADDITION_WORDS,

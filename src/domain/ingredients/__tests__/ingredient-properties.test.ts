@@ -100,6 +100,7 @@ describe('ingredient lines', () => {
         ),
         fc.constantFrom(' ', ' ', '. ', ', ', '-'),
         fc.constantFrom('rye', 'Gruyère', 'of rye', 'ounces', 'can corn', 'each', 'per person', 'plus extra'),
+        fc.constantFrom('', '', ' 2 tbsp', ' (1 1/2 cups)', ' or 0 g', ' 1/2-inch'),
         fc.string({ maxLength: 6 }),
       )
       .map((parts) => parts.join(''))
