@@ -35,7 +35,7 @@ async function renderBook(
   return fragments.join('');
 }
 
-/** Renders `book` once without images, to learn how many bytes its text leaves for them. */
+/** Renders `book` once without images, to measure the text and so compute the image budget. */
 export async function createBookHtml(
   context: AppContext,
   book: Book,

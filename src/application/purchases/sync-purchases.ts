@@ -32,7 +32,7 @@ export async function syncPurchases(context: AppContext): Promise<void> {
   if (hasPurchaseToTrack(context)) await reconcilePurchases(context, await listKnownPurchases(context));
 }
 
-/** Applies the store's events from the moment there is a purchase to track. Returns the function that stops. */
+/** Applies the store's events once there is a purchase to track. Returns the function that unsubscribes. */
 export function observePurchases(context: AppContext): () => void {
   const { purchaseService, stores } = context;
   let eventSubscriptions: (() => void)[] = [];

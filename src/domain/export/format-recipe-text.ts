@@ -1,15 +1,13 @@
 import type { ImportedRecipe } from '@domain/import/imported-recipe';
-import { isHeadingLine } from '@domain/ingredients/heading';
+import { numberLines } from '@domain/recipes/number-lines';
 import { collapseWhitespace } from '@domain/text/normalize-text';
 
-/** Subheadings get no marker, and the numbering continues across them. */
+/** Subheadings get no marker. */
 function formatList(heading: string, lines: string[], createMarker: (itemNumber: number) => string): string {
   if (lines.length === 0) return '';
-  let itemCount = 0;
-  const rows = lines.map(collapseWhitespace).map((line, index) => {
-    if (isHeadingLine(line)) return index === 0 ? line : `\n${line}`;
-    itemCount += 1;
-    return `${createMarker(itemCount)} ${line}`;
+  const rows = numberLines(lines.map(collapseWhitespace)).map(({ text, itemNumber }, index) => {
+    if (itemNumber === null) return index === 0 ? text : `\n${text}`;
+    return `${createMarker(itemNumber)} ${text}`;
   });
   return [heading, ...rows].join('\n');
 }

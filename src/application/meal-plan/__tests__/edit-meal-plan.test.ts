@@ -45,11 +45,19 @@ describe('the meal plan', () => {
     expect(await listTitles()).toEqual(['Soup', 'Dal']);
   });
 
-  it('has no entry for a deleted recipe', async () => {
+  it('loses the entries of a deleted recipe', async () => {
     const { context, dal, soup, listTitles } = await seedLibrary();
-    await planRecipes(context, MONDAY, [dal.id]);
+    await planRecipes(context, MONDAY, [dal.id, soup.id]);
 
     await deleteRecipe(context, dal.id);
+
+    expect(await listTitles()).toEqual(['Soup']);
+  });
+
+  it('skips a recipe that no longer exists', async () => {
+    const { context, dal, soup, listTitles } = await seedLibrary();
+    await deleteRecipe(context, dal.id);
+
     await planRecipes(context, SUNDAY, [dal.id, soup.id]);
 
     expect(await listTitles()).toEqual(['Soup']);

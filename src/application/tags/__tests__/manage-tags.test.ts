@@ -44,10 +44,15 @@ describe('renameTag', () => {
     expect(await renameTag(context, fastTag.id, nameText)).toEqual({ status: 'failed', failure: { kind } });
   });
 
-  it('reports the tag that already has the name, and merges nothing', async () => {
+  it('reports the tag that already has the name', async () => {
     const result = await renameTag(context, fastTag.id, ' QUICK');
 
     expect(result.value).toEqual({ kind: 'nameInUse', existingTag: quickTag });
+  });
+
+  it('merges nothing when another tag has the name', async () => {
+    await renameTag(context, fastTag.id, ' QUICK');
+
     expect(await getCountsByName()).toEqual(INITIAL_COUNTS);
   });
 

@@ -12,13 +12,13 @@ export const BOOK_COLORS = {
   notesBackground: '#F6F3E9',
 };
 
-/** Of the printable width. The rest widens the side margins, for binding. */
+/** A fraction of the printable width. The remainder widens the side margins, for binding. */
 export const TEXT_WIDTH_FRACTION = 0.93;
 
-/** Of the text width. */
+/** A fraction of the text width. */
 export const SIDE_PHOTO_WIDTH_FRACTION = 0.5;
 
-/** A title of this length is set smaller. */
+/** A title of at least this length gets a smaller font size. */
 export const LONG_TITLE_MIN_LENGTH = 50;
 
 // iOS has the first font of each stack, and Android the second. Both fall back by script.

@@ -10,7 +10,7 @@ const HTML_MAX_BYTE_COUNT = 39_000_000;
 /** An upper bound for the elements around one image or slice. */
 const MARKUP_BYTE_COUNT = 300;
 
-/** With less, a dish is a blur and the text of a source photo is illegible. */
+/** With fewer bytes, a header photo is blurred and the text of a source photo is illegible. */
 const MIN_BYTE_COUNT_PER_WEIGHT = 4000;
 
 /** About 230 pixels per inch at page width. */
@@ -32,7 +32,7 @@ interface ImageRequest {
 
 export interface ImageBudget {
   requests: ImageRequest[];
-  /** What the text and the markup leave for all data URIs together. */
+  /** The limit for all data URIs together: HTML_MAX_BYTE_COUNT minus the text and the markup. */
   byteCount: number;
 }
 

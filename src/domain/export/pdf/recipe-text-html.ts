@@ -1,5 +1,5 @@
 import { formatIngredientLine } from '@domain/ingredients/format-ingredient-line';
-import { isHeadingLine } from '@domain/ingredients/heading';
+import { numberLines } from '@domain/recipes/number-lines';
 import type { Recipe } from '@domain/recipes/recipe';
 import { escapeText } from 'entities/escape';
 import type { BookLabels } from './book';
@@ -31,12 +31,12 @@ function renderList(className: string, label: string, lines: string[], renderIte
   if (lines.length === 0) return '';
   const blocks: string[] = [];
   let headingsHtml = `<h3>${label}</h3>`;
-  for (const line of lines) {
-    if (isHeadingLine(line)) {
-      headingsHtml += `<h4 dir="auto">${escapeText(line)}</h4>`;
+  for (const { text, itemNumber } of numberLines(lines)) {
+    if (itemNumber === null) {
+      headingsHtml += `<h4 dir="auto">${escapeText(text)}</h4>`;
       continue;
     }
-    blocks.push(avoidPageBreak(headingsHtml + renderItem(line, blocks.length + 1), line));
+    blocks.push(avoidPageBreak(headingsHtml + renderItem(text, itemNumber), text));
     headingsHtml = '';
   }
   return `<section class="${className}">${blocks.join('')}${headingsHtml}</section>`;
