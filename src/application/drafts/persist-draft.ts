@@ -2,6 +2,7 @@ import type { StorageFailure } from '@domain/failure';
 import type { Result } from '@domain/result';
 import type { AppContext } from '../app-context';
 import { attemptWrite } from '../storage/attempt-write';
+import { countImages } from './draft-store';
 
 const AUTOSAVE_INTERVAL_MS = 400;
 
@@ -15,6 +16,13 @@ export function persistDraft(context: AppContext): Promise<Result<void, StorageF
   return attemptWrite(context, () => (draft?.isDirty ? drafts.saveDraft(draft) : drafts.deleteDraft()));
 }
 
+/** Persists the draft unless its recipe is being committed, since a later write would restore its row. */
+export function autosaveDraft(context: AppContext): void {
+  const { savingDraftId, queuedImages } = context.stores.draft.getState();
+  const isCommitting = savingDraftId !== null && countImages(queuedImages, 'pending') === 0;
+  if (!isCommitting) void persistDraft(context);
+}
+
 /** Persists each change within AUTOSAVE_INTERVAL_MS. Returns the function that unsubscribes. */
 export function startDraftAutosave(context: AppContext): () => void {
   let isScheduled = false;
@@ -23,7 +31,7 @@ export function startDraftAutosave(context: AppContext): () => void {
     isScheduled = true;
     setTimeout(() => {
       isScheduled = false;
-      void persistDraft(context);
+      autosaveDraft(context);
     }, AUTOSAVE_INTERVAL_MS);
   });
 }

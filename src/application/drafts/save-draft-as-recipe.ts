@@ -24,7 +24,7 @@ async function writeRecipe(
     { ...content, id: draft.recipeId, sourceKind: draft.sourceKind, createdAt: previousRecipe?.createdAt },
     context.random,
   );
-  await recipes.saveRecipes([record]);
+  await recipes.saveRecipes([record], { deletesDraft: true });
   return previousRecipe?.photos.map((photo) => photo.fileUri) ?? [];
 }
 
@@ -34,7 +34,7 @@ async function saveWhenImagesAreStored(context: AppContext, draftId: string): Pr
   await retryQueuedImages(context);
   const resumed = await resumeDraft(context);
 
-  // The user can type on, or discard the draft, while its images are stored.
+  // The user can keep typing, or discard the draft, while its images are stored.
   const { draft, queuedImages } = context.stores.draft.getState();
   if (draft?.id !== draftId) return CANCELLED;
   if (resumed.status === 'failed') return resumed;

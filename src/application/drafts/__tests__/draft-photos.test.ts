@@ -83,7 +83,7 @@ test('removing a new photo deletes its files', async () => {
   expect(device.listDocumentFiles()).toEqual(listPhotoFiles([secondPhoto]));
 });
 
-test('discarding an edit deletes its new photos and keeps the saved ones, also a removed one', async () => {
+test('discarding an edit leaves exactly the files of the saved recipe', async () => {
   const { context, device, uris } = await createDraftContext();
   const recipe = await seedRecipe(context, { photos: [await seedPhoto(context), await seedPhoto(context)] });
   await startEditDraft(context, recipe);

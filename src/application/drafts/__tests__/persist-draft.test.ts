@@ -19,7 +19,7 @@ async function createAutosavedDraft() {
   return { context, device };
 }
 
-test('an imported draft is dirty and survives a restart with its photos', async () => {
+test('an imported draft survives a restart with its photos', async () => {
   const { context, device } = await createTestContext();
   const photos = [await seedPhoto(context)];
 
@@ -43,7 +43,7 @@ test('uninterrupted typing does not postpone the write', async () => {
   expect(getDraft(await device.openContext()).notes).toMatch(/^abcd/);
 });
 
-test('a draft whose changes are undone is clean and is not offered after a restart', async () => {
+test('a draft whose changes are undone is not offered after a restart', async () => {
   const { context, device } = await createAutosavedDraft();
   await jest.runAllTimersAsync();
 
@@ -71,12 +71,55 @@ test.each([
   expect(getDraft(await device.openContext())).toBeNull();
 });
 
-test('a new draft never replaces a dirty one, and leaves no files', async () => {
+test('the draft has no row at any point after the commit of its recipe', async () => {
   const { context, device } = await createAutosavedDraft();
+  await persistDraft(context);
+  const pause = pauseStorage(device, 'databaseWrite');
+  const saving = saveDraftAsRecipe(context);
+  await pause.reached;
+  await jest.runAllTimersAsync();
+  const draftRowCounts = new Set<number>();
+  context.onCollectionChanged(() => {
+    device.faults.beforeOperation = () => {
+      draftRowCounts.add(device.selectRows('SELECT id FROM draft').length);
+    };
+  });
 
-  expect(await startNewDraft(context, { sourceKind: 'url', photos: [await seedPhoto(context)] })).toBe(false);
+  pause.resume();
+  await saving;
+
+  expect([...draftRowCounts]).toEqual([0]);
+});
+
+test('an autosave that a failed save skipped runs after that save', async () => {
+  const { context, device } = await createAutosavedDraft();
+  const pause = pauseStorage(device, 'databaseWrite');
+  const saving = saveDraftAsRecipe(context);
+  await pause.reached;
+  await jest.runAllTimersAsync();
+  device.faults.isDatabaseFull = true;
+  pause.resume();
+  await saving;
+
+  device.faults.isDatabaseFull = false;
+  await jest.runAllTimersAsync();
+
+  expect(getDraft(await device.openContext())).toMatchObject({ title: 'Plum Cake' });
+});
+
+test('a new draft never replaces a dirty one', async () => {
+  const { context } = await createAutosavedDraft();
+
+  expect(await startNewDraft(context, { sourceKind: 'manual' })).toBe(false);
 
   expect(getDraft(context).title).toBe('Plum Cake');
+});
+
+test('a new draft that is refused leaves no files', async () => {
+  const { context, device } = await createAutosavedDraft();
+
+  await startNewDraft(context, { sourceKind: 'url', photos: [await seedPhoto(context)] });
+
   expect(device.listDocumentFiles()).toEqual([]);
 });
 

@@ -28,7 +28,7 @@ test('two saves at once make one recipe', async () => {
   expect(await listRecipeTitles(context)).toEqual(['Plum Cake']);
 });
 
-test('saving waits for a photo in progress and keeps what is typed meanwhile', async () => {
+test('a save that waits for a photo includes the text typed meanwhile', async () => {
   const { context, device, addPhoto } = await createTitledDraft();
   const pause = pauseStorage(device, 'fileWrite');
   void addPhoto();
@@ -61,7 +61,7 @@ test('discarding during a save that waits for a photo saves neither that draft n
 });
 
 test.each(['isFileSystemFull', 'isDatabaseFull'])(
-  'with %s nothing is lost, and saving works once there is room',
+  'a save that failed with %s succeeds whole once space is free',
   async (fault) => {
     const { context, device, addPhoto } = await createTitledDraft();
     device.faults[fault] = true;

@@ -1,4 +1,4 @@
-import { persistDraft, startDraftAutosave } from '@application/drafts/persist-draft';
+import { autosaveDraft, startDraftAutosave } from '@application/drafts/persist-draft';
 import { useAppContext } from '@presentation/hooks/use-app-context';
 import { useAppStateChange } from '@presentation/hooks/use-app-state-change';
 import { useEffect } from 'react';
@@ -10,6 +10,6 @@ export function useDraftAutosave(): void {
 
   // Timers stop in the background, where the system may kill the app.
   useAppStateChange((appState) => {
-    if (appState !== 'active') void persistDraft(context);
+    if (appState !== 'active') autosaveDraft(context);
   });
 }
