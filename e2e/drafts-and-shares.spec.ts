@@ -9,6 +9,7 @@ test.describe('after a reload during the review of a shared page', () => {
     await app.runDevAction('Share the clipboard into the app');
     await expect(app.getControl('textbox', 'Title')).toHaveValue('Lemon Rice');
     await page.reload();
+    await expect(page.getByText('No recipes yet — add your first')).toBeVisible();
     await expect(app.getControl('button', 'Resume draft')).toBeVisible();
   });
 

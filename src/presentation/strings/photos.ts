@@ -46,8 +46,7 @@ export const cameraStrings = {
 export const photoImportStrings = {
   title: 'From photo',
   heading: 'Keep the original',
-  message:
-    'Photograph a card or a cookbook page, and it stays in view while you type. A title is enough to save it.',
+  message: 'Your card or page stays in view while you type. A title is enough to save it.',
   progressTitle: 'Adding photos',
   formatProgress: (position: number, count: number): string => `Photo ${position} of ${count}`,
 };
