@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { DEV_MENU_TAB_SELECTOR } from './accessibility';
 
-const LAYOUT_DELAY_MS = 250;
+/** After a resize, sortable rows are measured again and then slide for 300 ms. */
+const LAYOUT_DELAY_MS = 600;
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const TABLET = { width: 820, height: 1180 };

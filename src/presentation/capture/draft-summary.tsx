@@ -1,4 +1,4 @@
-import { listRowTexts } from '@domain/drafts/draft-content';
+import { countFilledRows } from '@domain/drafts/draft-rows';
 import type { RecipeDraft } from '@domain/drafts/recipe-draft';
 import { CompactRecipe } from '@presentation/components/recipes/compact-recipe';
 import { unfinishedDraftStrings } from '@presentation/strings/capture';
@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 function formatDraftCaption({ baseUpdatedAt, ingredients, steps }: RecipeDraft): string {
   if (baseUpdatedAt !== null) return unfinishedDraftStrings.editedRecipeCaption;
   return unfinishedDraftStrings.formatNewRecipeCaption({
-    ingredient: listRowTexts(ingredients).length,
-    step: listRowTexts(steps).length,
+    ingredient: countFilledRows(ingredients),
+    step: countFilledRows(steps),
   });
 }
 

@@ -86,7 +86,7 @@ export const COUNT_NAMES: readonly (readonly [keyof CollectionCounts, string])[]
 export const deleteAllDataStrings = {
   title: 'Delete all data?',
   message:
-    'Every recipe, photo, tag, cookbook, planned meal and draft on this phone is deleted. This can’t be undone. Saved backups and your unlock stay.',
+    'Every recipe, photo, tag, cookbook, planned meal and draft on this phone is deleted. This can’t be undone. Saved backups and any purchase stay.',
   confirmationWord: CONFIRMATION_WORD,
   fieldLabel: `Type ${CONFIRMATION_WORD} to confirm`,
   notConfirmed: `Type the word ${CONFIRMATION_WORD} first`,

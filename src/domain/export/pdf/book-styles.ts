@@ -103,7 +103,7 @@ h4 { padding: 9pt 0 2pt; font-size: inherit; font-style: italic; }
 .step b { position: absolute; inset-inline-start: 0; color: ${colors.accent}; }
 .step p, aside p { white-space: pre-line; }
 aside { margin-top: 16pt; padding: 11pt 14pt; background: ${colors.notesBackground}; font-size: 10pt; }
-footer { padding-top: 12pt; font: 7.5pt/1.5 ${SANS_FONTS}; color: ${colors.secondaryText}; }
+footer { break-before: avoid; padding-top: 12pt; font: 7.5pt/1.5 ${SANS_FONTS}; color: ${colors.secondaryText}; }
 
 .lists + div, article > .unbroken + div.unbroken { margin-top: 16pt; }
 .full-page .running-head { position: absolute; top: 4pt; inset-inline-end: 0; }

@@ -53,11 +53,10 @@ export function renderRecipeLists({ ingredients, steps }: Recipe, labels: BookLa
 
 export function renderRecipeFooter(recipe: Recipe, labels: BookLabels): string {
   const notes = recipe.notes.trim();
-  const notesHtml =
-    notes &&
-    avoidPageBreak(`<aside><h3>${labels.notes}</h3><p dir="auto">${escapeText(notes)}</p></aside>`, notes);
+  const notesHtml = notes && `<aside><h3>${labels.notes}</h3><p dir="auto">${escapeText(notes)}</p></aside>`;
   const sourceHtml = recipe.sourceUrl
     ? `<footer><bdi>${labels.source} ${escapeText(recipe.sourceUrl)}</bdi></footer>`
     : '';
-  return notesHtml + sourceHtml;
+  // The source line stays with the notes, so that it does not get a page of its own.
+  return notesHtml ? avoidPageBreak(notesHtml + sourceHtml, notes) : sourceHtml;
 }

@@ -35,7 +35,13 @@ export function AddToCookbookSheet({ recipeId, onClose }: AddToCookbookSheetProp
     <>
       <Sheet
         title={cookbookStrings.addToCookbook}
-        footer={<Button label={commonStrings.done} onPress={onClose} />}
+        footer={
+          <Button
+            variant={memberIds.size > 0 ? 'primary' : 'neutral'}
+            label={commonStrings.done}
+            onPress={onClose}
+          />
+        }
         onClose={onClose}
       >
         <CookbookOptions
