@@ -7,14 +7,15 @@ const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const TABLET = { width: 820, height: 1180 };
 
+// The tablet comes last, because its taller viewport can reset the scroll offset.
 const VARIANTS = {
   '390-light': { viewport: PHONE, colorScheme: 'light' },
   '390-dark': { viewport: PHONE, colorScheme: 'dark' },
+  '390-large-text': { viewport: PHONE, colorScheme: 'light', fontScale: 2 },
   '320-dark': { viewport: SMALL_PHONE, colorScheme: 'dark' },
   '320-light': { viewport: SMALL_PHONE, colorScheme: 'light' },
   '820-light': { viewport: TABLET, colorScheme: 'light' },
   '820-dark': { viewport: TABLET, colorScheme: 'dark' },
-  '390-large-text': { viewport: PHONE, colorScheme: 'light', fontScale: 2 },
 };
 
 async function applyVariant(page: Page, { viewport, colorScheme, fontScale = 1 }) {

@@ -3,7 +3,7 @@ import { commonStrings } from '@presentation/strings/common';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../buttons/touchable';
 import { Icon } from '../media/icon';
 import { AppText } from '../text/app-text';
@@ -24,6 +24,9 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // In large text a short label cedes its third of the track to the longer ones.
+  const minWidth = `${33 / Math.max(1, fontScale)}%` as const;
 
   function selectValue(value: Value): void {
     playSelectionHaptic();
@@ -43,7 +46,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             accessibilityHint={option.isLocked ? commonStrings.lockedHint : undefined}
             onPress={() => selectValue(option.value)}
-            style={styles.target}
+            style={[styles.target, { minWidth }]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {option.isLocked && <Icon name="lock-closed" size={13} color={color} />}
@@ -65,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceVariant,
   },
-  target: { flexGrow: 1, minWidth: '33%', minHeight: SIZES.touchTarget, padding: SEGMENT_INSET },
+  target: { flexGrow: 1, minHeight: SIZES.touchTarget, padding: SEGMENT_INSET },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
