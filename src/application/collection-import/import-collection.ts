@@ -54,10 +54,13 @@ export async function importCollection(
   const failed: FailedItem[] = [...job.failed];
   for (const recipe of job.pending) {
     const photos = photosBySavedId.get(recipe.id);
-    if (photos !== undefined) added.push(summarizeAddedRecipe(recipe, photos));
-    else if (failedIds.has(recipe.id))
+    if (photos !== undefined) {
+      added.push(summarizeAddedRecipe(recipe, photos));
+    } else if (failedIds.has(recipe.id)) {
       failed.push({ title: recipe.title, failure: { kind: 'recipeNotSaved' } });
-    else pending.push(recipe);
+    } else {
+      pending.push(recipe);
+    }
   }
   return { job: { ...job, pending, added, failed }, failure, mergedCounts: null };
 }

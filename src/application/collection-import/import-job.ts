@@ -6,7 +6,7 @@ import type {
 } from '@domain/collection-import/collection-item';
 import type { RecipeSummary } from '@domain/recipes/recipe';
 
-/** A recipe that is ready to save. Its photos wait in temporary files, not in memory. */
+/** A recipe that is ready to save. Its photos are in temporary files, not in memory. */
 export interface StagedRecipe extends CollectionRecipe {
   photoUris: string[];
   missingPhotoCount: number;

@@ -6,17 +6,16 @@ import type { PickedDocument } from '@domain/device/document-picker';
 import { EMPTY_FILTER } from '@domain/recipes/recipe-query';
 import { failWith, SUCCEEDED, succeedWith, type CancellableResult, type Result } from '@domain/result';
 import type { AppContext } from '../app-context';
-import { attemptCancellableWrite, reportProgress } from '../storage/cancellable-write';
+import { attemptInTemporaryDirectory, reportProgress } from '../storage/cancellable-write';
 import type { LongOperationOptions } from '../long-operation';
-import { createTemporaryDirectoryUri, deleteTemporaryDirectory } from '../storage/temporary-files';
 import { createDuplicateResolver, type DuplicateResolver } from './duplicate-resolver';
 import { countJobRecipes, createEmptyJob, RECIPES_PER_YIELD, type ImportJob } from './import-job';
 import { readRecipeFile } from './read-recipe-file';
 import { stagePhotos } from './stage-photos';
 import { unpackDocument, type UnpackedDocument, type UnpackedFile } from './unpack-document';
 
-/** The share of the progress that extraction takes. It runs natively, so reading takes far longer. */
-const EXTRACTION_SHARE = 0.1;
+/** The fraction of the progress that extraction takes. It runs natively, so reading takes far longer. */
+const EXTRACTION_FRACTION = 0.1;
 
 const FAILURES_BY_EXTENSION = new Map<string, CollectionImportFailure>([
   ['keepspoon', { kind: 'backupNeedsRestore' }],
@@ -117,7 +116,7 @@ async function scanFiles(
   const { job, recipeFiles } = scan;
   const reportFileCount = (fileCount: number): Promise<void> =>
     reportProgress(options, {
-      fraction: EXTRACTION_SHARE + ((1 - EXTRACTION_SHARE) * fileCount) / recipeFiles.length,
+      fraction: EXTRACTION_FRACTION + ((1 - EXTRACTION_FRACTION) * fileCount) / recipeFiles.length,
       recipeCount: countJobRecipes(job),
     });
 
@@ -149,11 +148,12 @@ export async function scanCollection(
   const extensionFailure = FAILURES_BY_EXTENSION.get(getFileExtension(document.name));
   if (extensionFailure) return failWith(extensionFailure);
 
-  const job = createEmptyJob(document.name, createTemporaryDirectoryUri(context));
-  const result = await attemptCancellableWrite(context, options.signal, async () => {
-    const unpacked = await unpackDocument(context, document, job.directoryUri, {
+  return attemptInTemporaryDirectory(context, options.signal, async (directoryUri) => {
+    const job = createEmptyJob(document.name, directoryUri);
+    const unpacked = await unpackDocument(context, document, directoryUri, {
       signal: options.signal,
-      onProgress: (fraction) => options.onProgress({ fraction: fraction * EXTRACTION_SHARE, recipeCount: 0 }),
+      onProgress: (fraction) =>
+        options.onProgress({ fraction: fraction * EXTRACTION_FRACTION, recipeCount: 0 }),
     });
     if (unpacked.status === 'failed') return unpacked;
     const libraryIds = await context.repositories.recipes.listRecipeIds({
@@ -163,6 +163,4 @@ export async function scanCollection(
     const resolveDuplicate = createDuplicateResolver(new Set(libraryIds));
     return scanFiles(context, { ...unpacked.value, job, resolveDuplicate }, options);
   });
-  if (result.status !== 'ok') await deleteTemporaryDirectory(context, job.directoryUri);
-  return result;
 }

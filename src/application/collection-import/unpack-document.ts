@@ -11,7 +11,7 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const MACOS_METADATA_PATH = /(^|\/)(__MACOSX\/|\._)/;
 
 export interface UnpackedFile {
-  /** The path in the archive, or the name of a document that is no archive. */
+  /** The path in the archive, or the name of a document that is not an archive. */
   path: string;
   uri: string;
 }

@@ -22,7 +22,7 @@ export interface MealPlanEntryRecord {
   position: number;
 }
 
-/** What a JSON export and a backup hold. The entitlement is no part of it, so no file can grant one. */
+/** The content of a JSON export or a backup. It excludes the entitlement, so no file can grant one. */
 export interface Collection {
   exportedAt: string;
   recipes: Recipe[];

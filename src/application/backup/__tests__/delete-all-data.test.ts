@@ -28,13 +28,16 @@ describe('deleteAllData', () => {
     expect(snapshotStorage(device)).toEqual(snapshotStorage((await createTestContext()).device));
   });
 
-  it('clears the draft and the date of the last backup, at once and after a restart', async () => {
+  it.each([
+    ['the draft', (stores) => stores.draft.getState().draft],
+    ['lastBackupAt', (stores) => stores.settings.getState().lastBackupAt],
+  ])('clears %s, with or without a restart', async (_description, getValue) => {
     const { device, context } = await createUsedInstallation();
 
     await deleteAllData(context);
 
     for (const { stores } of [context, await device.openContext()]) {
-      expect([stores.draft.getState().draft, stores.settings.getState().lastBackupAt]).toEqual([null, null]);
+      expect(getValue(stores)).toBeNull();
     }
   });
 
@@ -73,7 +76,7 @@ describe('deleteAllData', () => {
     expect(snapshotStorage(device)).toEqual(expectedState);
   });
 
-  it('says so when a file cannot be deleted', async () => {
+  it('fails with deletionIncomplete when a file cannot be deleted', async () => {
     const { context } = await createUsedInstallation();
     context.fileSystem.deleteDirectory = () => Promise.reject(new Error('EIO'));
 

@@ -98,7 +98,7 @@ describe('Merge', () => {
     expect(listNames(target.device, 'cookbooks')).toEqual([...localNames, expectedName, 'Winter']);
   });
 
-  it('shortens a cookbook name that has no room for its number', async () => {
+  it('truncates a cookbook name whose suffix would exceed the maximum length', async () => {
     const [source, target] = [await createTestContext(), await createTestContext()];
     for (const { context } of [source, target]) await insertCookbook(context, 'x'.repeat(80), []);
 

@@ -118,7 +118,7 @@ describe.each(['merge', 'replace'])('a restore in %s mode', (mode) => {
     expect(snapshotStorage(installation.device)).toEqual(installation.oldState);
   });
 
-  it('keeps the cookbooks and plans of an unlocked phone, but not its entitlement', async () => {
+  it('keeps the cookbooks and plans of an unlocked device, but not its entitlement', async () => {
     const source = await createTestContext({ isUnlocked: true });
     await seedCollection(source.context);
     const target = await createTestContext();

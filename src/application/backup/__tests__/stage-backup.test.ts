@@ -90,7 +90,7 @@ describe('opening a backup', () => {
     ['an empty file', ''],
     ['a CSV export', 'id,title,servings,tags,ingredients,steps,notes,sourceUrl'],
     ['a file of only the signature', 'KEEPSPOON'],
-  ])('says that %s is no backup', (_description, text) => expectRefusal(strToU8(text), 'notABackup'));
+  ])('refuses %s as notABackup', (_description, text) => expectRefusal(strToU8(text), 'notABackup'));
 
   it('recognizes a newer format version', () => expectRefusal(fourChunkBackup.with(9, 2), 'backupTooNew'));
 

@@ -54,7 +54,7 @@ describe('importCollection', () => {
     expect(job.added).toMatchObject([{ coverFileUri: expect.any(String), missingPhotoCount: 0 }]);
   });
 
-  it('adds a recipe whose photos are damaged, and counts those', async () => {
+  it('counts the damaged photos of an added recipe', async () => {
     const { importFile } = await createImportContext();
     const photos = [{ data: 'AAAA' }, { data: 'not base64!' }, createPaprikaPhoto('dal')];
 

@@ -23,7 +23,7 @@ async function seedCookbook() {
 }
 
 describe('a gallery cover', () => {
-  it('is stored with a thumbnail, and survives the deletion of orphans', async () => {
+  it('keeps both of its files when orphaned photos are deleted', async () => {
     const { device, context, cookbookId, getCookbook, recipeFiles } = await seedCookbook();
 
     unwrapResult(await importCookbookCover(context, cookbookId, GALLERY_URI));

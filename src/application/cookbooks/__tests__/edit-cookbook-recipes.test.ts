@@ -25,7 +25,7 @@ async function seedLibrary(recipeCount: number) {
 }
 
 describe('addRecipesToCookbook', () => {
-  it('appends in order, and skips duplicates and deleted recipes', async () => {
+  it('appends each stored recipe once, in the given order', async () => {
     const { context, recipeIds, seedCookbook, listRecipeIds } = await seedLibrary(3);
     const [first, second, third] = recipeIds;
     const cookbookId = await seedCookbook([second]);
@@ -46,7 +46,7 @@ describe('addRecipesToCookbook', () => {
 });
 
 describe('moveRecipesToCookbook', () => {
-  it('removes only the moved recipes from other cookbooks, and keeps positions in the target', async () => {
+  it('removes only the moved recipes from other cookbooks', async () => {
     const { context, recipeIds, seedCookbook, listRecipeIds } = await seedLibrary(3);
     const [first, second, third] = recipeIds;
     const sourceId = await seedCookbook(recipeIds);
@@ -55,6 +55,16 @@ describe('moveRecipesToCookbook', () => {
     await moveRecipesToCookbook(context, targetId, [first, second]);
 
     expect(await listRecipeIds(sourceId)).toEqual([third]);
+  });
+
+  it('keeps the position of a recipe that is already in the target', async () => {
+    const { context, recipeIds, seedCookbook, listRecipeIds } = await seedLibrary(3);
+    const [first, second, third] = recipeIds;
+    await seedCookbook(recipeIds);
+    const targetId = await seedCookbook([second, third]);
+
+    await moveRecipesToCookbook(context, targetId, [first, second]);
+
     expect(await listRecipeIds(targetId)).toEqual([second, third, first]);
   });
 

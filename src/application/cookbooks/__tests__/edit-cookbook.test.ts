@@ -37,7 +37,7 @@ describe('createCookbook', () => {
     expect(await listNames()).toEqual(['Crêpes']);
   });
 
-  it('accepts a name that differs only in an accent, and lists it last', async () => {
+  it('accepts a name that differs only in an accent', async () => {
     const { context, listNames } = await seedCookbook();
 
     await createCookbook(context, 'Crepes');

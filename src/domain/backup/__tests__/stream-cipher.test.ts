@@ -36,7 +36,7 @@ describe('the stream cipher', () => {
     expect(decrypted.output.equals(plaintext)).toBe(true);
   });
 
-  it('hands control back after each chunk', async () => {
+  it('calls onChunk after each chunk', async () => {
     const { readByteCounts } = await transformBytes(encryptStream, randomBytes(600_000));
 
     expect(readByteCounts).toEqual([PLAINTEXT_BYTE_COUNT, 2 * PLAINTEXT_BYTE_COUNT, 600_000]);

@@ -60,11 +60,11 @@ describe('Paprika', () => {
       { tagNames: ['Soups', 'Stews'] },
     ],
     [
-      'notes a source that is no URL',
+      'notes a source that is not a URL',
       { source_url: 'Aunt May' },
       { sourceUrl: null, notes: 'Source: Aunt May' },
     ],
-    ['notes a yield that is no count', { servings: '500 g' }, { servings: null, notes: 'Yield: 500 g' }],
+    ['notes a yield that is not a count', { servings: '500 g' }, { servings: null, notes: 'Yield: 500 g' }],
     ['ignores an invalid date', { created: '2021-13-45' }, { createdAt: undefined }],
     ['removes NUL characters', { name: '\0Dal', notes: 'a\0b' }, { title: 'Dal', notes: 'ab' }],
     [
@@ -224,7 +224,7 @@ describe('schema.org', () => {
     expect(readItems('a.json', root)).toMatchObject([{ title: 'Soup' }]);
   });
 
-  it('reports an array element that is no recipe', () => {
+  it('reports an array element that is not a recipe', () => {
     expect(readItems('a.json', [{ name: 'Stew' }, SOUP])).toMatchObject([
       { title: 'Stew', failure: { kind: 'recipeCorrupt' } },
       { title: 'Soup' },
