@@ -168,7 +168,7 @@ test('a backup counts the photos whose files are missing', async ({ app, page })
 test('a large export shows its progress until it is cancelled', async ({ app, page }) => {
   await app.runDevAction('Load 1,000 generated recipes');
   await openExportScreen(app);
-  await app.runDevAction('Pause after 10 database reads');
+  await app.runDevAction('Pause after 5 database reads');
   await app.pressButton('Export CSV');
   await expect(page.getByText(/^Recipe \d+ of 1,000$/)).toBeVisible();
   await app.checkState('backup-export-progress');

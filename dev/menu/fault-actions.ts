@@ -40,7 +40,7 @@ export const FAULT_ACTIONS: DevAction[] = [
   { label: 'Pause file writes', run: (device) => pauseOperations(device, 'fileWrite') },
   { label: 'Pause after 10 file writes', run: (device) => pauseOperations(device, 'fileWrite', 10) },
   { label: 'Pause database reads', run: (device) => pauseOperations(device, 'databaseRead') },
-  { label: 'Pause after 10 database reads', run: (device) => pauseOperations(device, 'databaseRead', 10) },
+  { label: 'Pause after 5 database reads', run: (device) => pauseOperations(device, 'databaseRead', 5) },
   {
     label: 'Restart with database reads paused',
     run: (device) => pauseOperations(device, 'databaseRead', STARTUP_READ_COUNT),

@@ -128,7 +128,7 @@ describe('creating a backup', () => {
   });
 
   it('shows the date in Settings once the backup is saved', async () => {
-    const device = await renderExportScreen();
+    await renderExportScreen();
     await submitPassphrases();
 
     await pressButton('Save to…');

@@ -123,7 +123,7 @@ export const collectionImportStrings = {
     ),
   organizationFound: 'New ones are added too',
   organizationAdded: 'Added from this file too',
-  organizationLocked: 'Kept until you unlock the Cookbook Pack',
+  organizationLocked: 'Saved for when you unlock the Cookbook Pack',
   formatImportLabel: (count: number): string =>
     count === 0 ? 'Import cookbooks and plans' : `Import ${formatRecipeCount(count)}`,
 

@@ -22,7 +22,7 @@ export const restoreStrings = {
   rowDetail: 'Merge with or replace your recipes',
   pickTitle: 'Bring your recipes back',
   pickMessage: 'Nothing changes until you confirm.',
-  steps: ['Choose your .keepspoon file.', 'Enter its passphrase.', 'See what it holds, then restore.'],
+  steps: ['Choose your .keepspoon file.', 'Enter its passphrase.', 'Review it, then restore.'],
   pickFile: 'Choose backup file',
   importInstead: 'Import a collection instead',
   fileSection: 'Backup file',
