@@ -73,7 +73,7 @@ test.describe('with the sample recipes', () => {
 
   test('photos swipe in the carousel and the viewer, and a pull closes the viewer', async ({ app, page }) => {
     await openRecipe(app, page, 'Shakshuka');
-    await app.checkState('recipe-carousel');
+    await expect(app.getControl('button', 'Photo 1 of 3').locator('img')).toHaveCount(3);
     await dispatchSwipe(page, { x: 340, y: 200 }, { deltaX: -280 });
     await expect(page.getByText('2 / 3')).toBeVisible();
     await app.pressButton('Photo 2 of 3');
@@ -85,12 +85,26 @@ test.describe('with the sample recipes', () => {
     await expect(app.getControl('button', 'Zoom in')).toBeHidden();
     await expect(app.getControl('heading', 'Shakshuka')).toBeVisible();
   });
+
+  test('the carousel keeps its photo at the full width when the window widens', async ({ app, page }) => {
+    await openRecipe(app, page, 'Shakshuka');
+    await app.checkState('recipe-carousel');
+    await dispatchSwipe(page, { x: 340, y: 200 }, { deltaX: -280 });
+    const photos = app.getControl('button', 'Photo 2 of 3').locator('img');
+    await expect(photos).toHaveCount(3);
+
+    await page.setViewportSize({ width: 820, height: 1180 });
+
+    await expect
+      .poll(() => photos.evaluateAll((images) => images.map((image) => image.getBoundingClientRect().left)))
+      .toEqual([-820, 0, 820]);
+  });
 });
 
 test.describe('with the edge-case recipes', () => {
   test.beforeEach(({ app }) => app.runDevAction('Load edge-case recipes'));
 
-  test('thirty tags are collapsed until the toggle is pressed', async ({ app, page }) => {
+  test('thirty tags are collapsed until they are asked for', async ({ app, page }) => {
     await openRecipe(app, page, 'Wilhelmina');
     await expect(page.getByText('your tag')).toHaveCount(3);
     await app.checkState('recipe-long-content');

@@ -40,6 +40,9 @@ export function PhotoCarousel({ photos, size }: PhotoCarouselProps): ReactNode {
         onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
       >
         <Carousel
+          // Carousel keeps its first `itemSize`, so after a rotation the photos would overlap.
+          key={size.width}
+          defaultIndex={index}
           data={photos}
           keyExtractor={(photo) => photo.id}
           renderItem={({ item: photo }) => (
