@@ -89,6 +89,18 @@ test.describe('with the edge-case recipes', () => {
     await expect(app.getControl('button', 'Print')).toBeEnabled();
   });
 
+  test('unreadable photos are counted in a banner', async ({ app, page }) => {
+    await app.runDevAction('Delete photo files');
+    // The page caches decoded images until it reloads.
+    await page.reload();
+    await openPdfExport(app);
+
+    await app.receiveFile('Share PDF');
+
+    await expect(page.getByText('2 photos couldn’t be read and were left out.')).toBeVisible();
+    await app.checkState('pdf-missing-photos');
+  });
+
   test('a full disk shows a failure', async ({ app, page }) => {
     await openPdfExport(app);
     await app.runDevAction('Fill the disk');
@@ -97,6 +109,14 @@ test.describe('with the edge-case recipes', () => {
     await expect(page.getByText('Not enough space; nothing was lost')).toBeVisible();
     await app.checkState('pdf-failure');
   });
+});
+
+test('a long book has a hint about its smaller photos', async ({ app, page }) => {
+  await app.runDevAction('Load 1,000 generated recipes');
+  await openPdfExport(app);
+
+  await expect(page.getByText('Photos are smaller in a book this long')).toBeInViewport({ ratio: 1 });
+  await app.checkState('pdf-long-book');
 });
 
 test('an empty collection shows a skeleton, then the empty state', async ({ app, page }) => {

@@ -26,7 +26,7 @@ function formatProgress({ phase, completedCount, totalCount }: PdfProgress): str
     reading: `Reading recipe ${count}`,
     measuring: `Laying out recipe ${count}`,
     photos: `Photo ${count}`,
-    rendering: 'Making pages',
+    rendering: 'Putting the pages together',
     ready: 'Ready',
   }[phase];
 }

@@ -4,20 +4,16 @@ import { LOGO } from '@domain/logo';
 import { getThumbnailFileUri } from '@domain/photos/photo';
 import { StoredImage } from '@presentation/components/media/stored-image';
 import { bookLabels, pdfStrings } from '@presentation/strings/pdf';
-import { SHADOWS } from '@presentation/theme/tokens';
+import { SHADOWS, SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useCoverSize } from './use-cover-size';
 
-export const COVER_PREVIEW_SIZE = { width: 208, height: 288 };
+const PRINTED_WIDTH = getPrintableSize(PAGE_LAYOUTS.letter).width;
 
-const SCALE = COVER_PREVIEW_SIZE.width / getPrintableSize(PAGE_LAYOUTS.letter).width;
-const ARCH_WIDTH = 128;
-const LOGO_SIZE = 80;
-
-/** In a shorter window the preview shrinks, so that the options below it stay in view. */
-const FULL_SIZE_MIN_WINDOW_HEIGHT = 740;
-const COMPACT_SCALE = 0.6;
+/** In points of the printed cover. */
+const PRINTED_SIZES = { margin: 18, archWidth: 325, archPadding: 8, logo: 200, countFont: 15 };
 
 interface CoverPreviewProps {
   title: string;
@@ -27,19 +23,25 @@ interface CoverPreviewProps {
 
 /** A miniature of the printed cover. It is a picture, so it ignores the theme and the text size. */
 export function CoverPreview({ title, recipeCount, coverFileUri }: CoverPreviewProps): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < FULL_SIZE_MIN_WINDOW_HEIGHT;
+  const size = useCoverSize();
+  const scale = size.width / PRINTED_WIDTH;
+  const archWidth = PRINTED_SIZES.archWidth * scale;
+  const archRadii = { borderTopLeftRadius: archWidth / 2, borderTopRightRadius: archWidth / 2 };
+  const logoSize = PRINTED_SIZES.logo * scale;
   return (
     <View
       accessible
       role="img"
       aria-label={pdfStrings.formatCoverLabel(title)}
-      style={[styles.cover, isCompact && styles.compact]}
+      style={[styles.cover, size, { padding: PRINTED_SIZES.margin * scale }]}
     >
       <View style={styles.frame}>
-        <View style={[styles.arch, styles.archOutline]}>
-          {coverFileUri === null ? (
-            <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox={LOGO.viewBox}>
+        <View
+          style={[styles.arch, archRadii, { width: archWidth, padding: PRINTED_SIZES.archPadding * scale }]}
+        >
+          <View style={[styles.photo, archRadii]}>
+            {/* As in print, the logo shows when the photo is absent or unreadable. */}
+            <Svg width={logoSize} height={logoSize} viewBox={LOGO.viewBox}>
               <Path
                 d={LOGO.path}
                 transform={LOGO.transform}
@@ -47,21 +49,23 @@ export function CoverPreview({ title, recipeCount, coverFileUri }: CoverPreviewP
                 fill={BOOK_COLORS.coverAccent}
               />
             </Svg>
-          ) : (
-            <View style={[styles.arch, styles.photo]}>
+            {coverFileUri !== null && (
               <StoredImage fileUri={getThumbnailFileUri(coverFileUri)} style={StyleSheet.absoluteFill} />
-            </View>
-          )}
+            )}
+          </View>
         </View>
         <View style={styles.texts}>
           <Text
             allowFontScaling={false}
             numberOfLines={4}
-            style={[styles.title, { fontSize: getCoverTitleFontSize(title) * SCALE }]}
+            style={[styles.title, { fontSize: getCoverTitleFontSize(title) * scale }]}
           >
             {title}
           </Text>
-          <Text allowFontScaling={false} style={styles.count}>
+          <Text
+            allowFontScaling={false}
+            style={[styles.count, { fontSize: PRINTED_SIZES.countFont * scale }]}
+          >
             {bookLabels.formatRecipeCount(recipeCount)}
           </Text>
         </View>
@@ -72,31 +76,20 @@ export function CoverPreview({ title, recipeCount, coverFileUri }: CoverPreviewP
 
 const styles = StyleSheet.create({
   cover: {
-    ...COVER_PREVIEW_SIZE,
     alignSelf: 'center',
-    padding: 7,
     borderRadius: 4,
     backgroundColor: BOOK_COLORS.cover,
     boxShadow: SHADOWS.floating,
   },
-  compact: {
-    transform: [{ scale: COMPACT_SCALE }],
-    marginVertical: (COVER_PREVIEW_SIZE.height * (COMPACT_SCALE - 1)) / 2,
-  },
-  frame: { flex: 1, paddingTop: 20, borderWidth: 1, borderColor: BOOK_COLORS.coverAccent },
-  arch: { borderTopLeftRadius: ARCH_WIDTH / 2, borderTopRightRadius: ARCH_WIDTH / 2 },
-  archOutline: {
-    width: ARCH_WIDTH,
-    height: 164,
+  frame: { flex: 1, paddingTop: '10%', borderWidth: 1, borderColor: BOOK_COLORS.coverAccent },
+  arch: {
+    flex: 2,
     alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: 3,
     borderWidth: 0.5,
     borderColor: BOOK_COLORS.coverAccent,
   },
-  photo: { flex: 1, alignSelf: 'stretch', overflow: 'hidden' },
-  texts: { flex: 1, justifyContent: 'center', gap: 5, paddingHorizontal: 14 },
+  photo: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  texts: { flex: 1, justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: '7%' },
   title: {
     fontFamily: Platform.select({ ios: 'Iowan Old Style', default: 'serif' }),
     textAlign: 'center',

@@ -78,5 +78,5 @@ export function PdfExportBody({ initialCookbookId }: { initialCookbookId: string
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: SPACING.lg },
+  preview: { gap: SPACING.md },
 });

@@ -4,9 +4,10 @@ import { ScreenBody } from '@presentation/components/layout/screen-body';
 import { SPACING } from '@presentation/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { COVER_PREVIEW_SIZE } from './cover-preview';
+import { useCoverSize } from './use-cover-size';
 
 export function PdfExportSkeleton(): ReactNode {
+  const coverSize = useCoverSize();
   const option = (
     <Card isPadded>
       <SkeletonBlock style={styles.title} />
@@ -16,7 +17,7 @@ export function PdfExportSkeleton(): ReactNode {
   return (
     <ScreenBody>
       <Skeleton style={styles.skeleton}>
-        <Card isPadded style={styles.cover}>
+        <Card isPadded style={[styles.cover, coverSize]}>
           <SkeletonBlock style={styles.coverImage} />
         </Card>
         {option}
@@ -28,7 +29,7 @@ export function PdfExportSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   skeleton: { gap: SPACING.xxl },
-  cover: { ...COVER_PREVIEW_SIZE, alignSelf: 'center', marginBottom: SPACING.xxl },
+  cover: { alignSelf: 'center', marginBottom: SPACING.xxl },
   coverImage: { flex: 1 },
   title: { width: '60%', height: 14 },
   subtitle: { width: '35%', height: 10 },
