@@ -41,9 +41,9 @@ function formatBadgeText(date: LocalDate): string {
   return dayjs(date).format('ddd D');
 }
 
-function formatRelativeDay(date: LocalDate, today: LocalDate): string {
+function findRelativeDayName(date: LocalDate, today: LocalDate): string | null {
   if (date === today) return 'Today';
-  return date === addDays(today, 1) ? 'Tomorrow' : formatDay(date);
+  return date === addDays(today, 1) ? 'Tomorrow' : null;
 }
 
 function formatDaySummary([firstTitle, ...otherTitles]: readonly string[]): string {
@@ -59,7 +59,11 @@ export const mealPlanStrings = {
   addToMealPlan: 'Add to meal plan',
   formatWeekRange,
   formatWeekSubtitle,
-  formatRelativeDay,
+  formatRelativeDay: (date: LocalDate, today: LocalDate): string =>
+    findRelativeDayName(date, today) ?? formatDay(date),
+  /** For a row whose badge already shows the date. */
+  formatDayName: (date: LocalDate, today: LocalDate): string =>
+    findRelativeDayName(date, today) ?? dayjs(date).format('dddd'),
   formatDaySummary,
   formatMealCount: (count: number): string => (count === 0 ? NOTHING_PLANNED : formatCount(count, 'recipe')),
   formatWeekday: (date: LocalDate): string => dayjs(date).format('ddd'),

@@ -7,6 +7,7 @@ import { RowGroup } from '@presentation/components/lists/row-group';
 import { Icon } from '@presentation/components/media/icon';
 import { Sheet } from '@presentation/components/sheets/sheet';
 import { AppText } from '@presentation/components/text/app-text';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { useAppContext } from '@presentation/hooks/use-app-context';
 import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 import { mealPlanStrings } from '@presentation/strings/meal-plan';
@@ -28,7 +29,7 @@ function DayRow({ day: { date, meals }, today, onSelect }: DayRowProps): ReactNo
   // Repeats are allowed, so a double tap would plan the recipe twice.
   const { runAction } = useExclusiveAction(() => onSelect(date));
   const texts = {
-    title: mealPlanStrings.formatRelativeDay(date, today),
+    title: mealPlanStrings.formatDayName(date, today),
     subtitle: mealPlanStrings.formatDaySummary(meals.map((meal) => meal.recipe.title)),
   };
   const badge = (
@@ -58,6 +59,8 @@ export function AddToMealPlanSheet({ recipeId, onClose }: AddToMealPlanSheetProp
   const [weekOffset, setWeekOffset] = useState(0);
   const startDate = addDays(today, weekOffset * DAYS_PER_WEEK);
   const days = usePlannedDays(startDate);
+  const rangeText = mealPlanStrings.formatWeekRange(startDate, today);
+  useAnnouncement(rangeText);
 
   async function planDay(date: LocalDate): Promise<void> {
     const result = await planRecipes(context, date, [recipeId]);
@@ -70,7 +73,7 @@ export function AddToMealPlanSheet({ recipeId, onClose }: AddToMealPlanSheetProp
     <Sheet title={mealPlanStrings.addToMealPlan} onClose={onClose}>
       <View style={styles.weekBar}>
         <AppText variant="cardTitle" style={styles.range}>
-          {mealPlanStrings.formatWeekRange(startDate, today)}
+          {rangeText}
         </AppText>
         <WeekButtons weekOffset={weekOffset} onChange={setWeekOffset} />
       </View>

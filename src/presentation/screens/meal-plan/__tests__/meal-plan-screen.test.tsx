@@ -113,7 +113,7 @@ describe('Add to meal plan', () => {
     const device = await openDaySheet();
 
     await pressButton('Next week');
-    await pressButton('Friday, Jan 8');
+    await pressButton('Friday');
 
     expect(device.selectRows('SELECT date FROM meal_plan_entries')).toEqual([{ date: '2027-01-08' }]);
   });
