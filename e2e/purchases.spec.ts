@@ -69,11 +69,13 @@ test('retries after the price and then the purchase have failed', async ({ app, 
   await app.runDevAction('Store refuses');
   await app.pressButton('Try again');
   await app.pressButton(UNLOCK_FOR_PRICE);
-  await expect(page.getByText('The store didn’t accept that')).toBeVisible();
+  await expect(page.getByText('The store declined the request')).toBeVisible();
   await app.checkState('purchases-failed');
 
-  await app.runDevAction('Store succeeds');
+  await app.runDevAction('Store does not answer');
   await app.pressButton('Restore purchases');
+  await app.checkState('purchases-sheet-restoring');
+  await app.runDevAction('Store succeeds');
   await expect(page.getByText('Nothing to restore')).toBeVisible();
   await app.checkState('purchases-sheet-nothing-to-restore');
 
@@ -88,6 +90,7 @@ test('unlocks on approval and locks on a refund', async ({ app, page }) => {
   await expect(app.getControl('heading', 'Waiting for approval')).toBeVisible();
   await app.checkState('purchases-pending');
   await app.pressButton('Done');
+  await app.checkState('settings-pending');
   await app.openTab('Cookbooks');
   await app.checkState('purchases-locked-pending');
 
@@ -96,6 +99,10 @@ test('unlocks on approval and locks on a refund', async ({ app, page }) => {
 
   await app.runDevAction('Refund the purchase');
   await expect(page.getByText('Make your own cookbooks')).toBeVisible();
+  const unlockBox = await app.getControl('button', 'Unlock').boundingBox();
+  await expect
+    .poll(() => page.getByRole('alert').evaluate((toast) => toast.getBoundingClientRect().bottom))
+    .toBeLessThan(unlockBox.y);
   await app.checkState('purchases-refunded');
 });
 
@@ -106,11 +113,21 @@ test('ends a restore in a retry message or in nothing to restore', async ({ app 
   await app.checkState('purchases-restoring');
 
   await app.runDevAction('Store is unreachable');
-  await expect(app.getControl('heading', 'Couldn’t restore')).toBeVisible();
+  await expect(app.getControl('heading', 'Restore didn’t finish')).toBeVisible();
   await app.checkState('purchases-restore-failed');
 
   await app.runDevAction('Store succeeds');
   await app.pressButton('Try again');
   await expect(app.getControl('heading', 'Nothing to restore')).toBeVisible();
   await app.checkState('purchases-nothing-to-restore');
+});
+
+test('stays unlocked after an empty restore', async ({ app, page }) => {
+  await app.runDevAction('Restart unlocked');
+  await app.runDevAction('Switch to a new store account');
+  await app.openTab('Settings');
+  await app.pressButton('Restore purchases');
+
+  await expect(page.getByText('it stays unlocked on this phone')).toBeVisible();
+  await app.checkState('purchases-nothing-to-restore-unlocked');
 });

@@ -19,10 +19,11 @@ const MIN_ILLUSTRATION_SCALE = 0.45;
 /** The approximate height of the bars, texts and buttons at a fontScale of 1. */
 const RESERVED_HEIGHT = 545;
 
-/** Shrinks the illustration where it would push the texts out of view. */
+/** Shrinks the illustration to the free height. Returns 0 when the texts alone fill the window. */
 function useIllustrationScale(): number {
   const { height, fontScale } = useWindowDimensions();
   const freeHeight = height - RESERVED_HEIGHT * fontScale;
+  if (freeHeight <= 0) return 0;
   return Math.min(1, Math.max(MIN_ILLUSTRATION_SCALE, freeHeight / DISC_DIAMETER));
 }
 
@@ -44,11 +45,13 @@ export function LockedExplainer({ feature }: { feature: keyof typeof lockedFeatu
       }
     >
       <View style={[styles.column, styles.introduction]}>
-        <View aria-hidden style={[styles.illustration, { height: DISC_DIAMETER * scale }]}>
-          <View collapsable={false} style={[styles.disc, { transform: [{ scale }] }]}>
-            {feature === 'cookbooks' ? <CookbooksIllustration /> : <MealPlanIllustration />}
+        {scale > 0 && (
+          <View aria-hidden style={[styles.illustration, { height: DISC_DIAMETER * scale }]}>
+            <View collapsable={false} style={[styles.disc, { transform: [{ scale }] }]}>
+              {feature === 'cookbooks' ? <CookbooksIllustration /> : <MealPlanIllustration />}
+            </View>
           </View>
-        </View>
+        )}
         <View style={styles.badge}>
           <Icon name={isAwaitingApproval ? 'hourglass' : 'lock-closed'} size={13} color="primary" />
           <AppText variant="captionStrong" color="primary">

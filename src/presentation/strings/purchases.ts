@@ -26,12 +26,12 @@ export const purchaseStrings = {
   restoredMessage: 'Welcome back. It’s all yours.',
   nothingToRestoreTitle: 'Nothing to restore',
   nothingToRestoreMessage:
-    'This store account has no Cookbook Pack. If you bought it with another, sign in to that one and try again.',
+    'This store account has no Cookbook Pack. If you bought it with another account, sign in to that one.',
   nothingToRestoreWhileUnlocked:
     'This store account has no Cookbook Pack, but it stays unlocked on this phone.',
   nothingToRestoreBanner:
     'Nothing to restore. If you bought it with another store account, sign in to that one.',
-  restoreFailedTitle: 'Couldn’t restore',
+  restoreFailedTitle: 'Restore didn’t finish',
 };
 
 export const packFeatureStrings = {
@@ -55,7 +55,7 @@ export const lockedFeatureStrings = {
 
 export const purchaseFailureMessages: FailureMessages<PurchaseFailure> = {
   storeUnreachable: 'Couldn’t reach the store. Check your connection and try again.',
-  storeRefused: 'The store didn’t accept that. Check your store account and try again.',
+  storeRefused: 'The store declined the request. Check your store account and try again.',
   productUnavailable: 'The store isn’t offering the Cookbook Pack right now. Please try again later.',
   entitlementNotStored:
     'Your purchase is safe, but this phone couldn’t save it. Free some space and try again; you won’t pay twice.',

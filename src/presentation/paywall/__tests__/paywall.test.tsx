@@ -147,7 +147,7 @@ describe('the unlock sheet', () => {
 describe('the restore sheet', () => {
   it.each([
     ['succeed', 'Nothing to restore'],
-    ['unreachable', 'Couldn’t restore'],
+    ['unreachable', 'Restore didn’t finish'],
   ])('with the store behavior %s shows %j', async (behavior, expectedHeading) => {
     const store = await renderSettings({ behavior });
 
