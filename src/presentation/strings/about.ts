@@ -11,7 +11,7 @@ export const aboutStatements = {
   storage: {
     title: 'Everything stays on this phone',
     message:
-      'No account, no ads and no data collection. Your recipes leave only when you export, print or share them.',
+      'No account, no ads and no data collection. Your recipes leave only when you back up, export, print or share them.',
   },
   network: {
     title: 'Online for only two things',
@@ -21,7 +21,7 @@ export const aboutStatements = {
   cloudBackup: {
     title: 'Kept out of cloud backups',
     message:
-      'Your data is left out of iCloud’s and Android’s automatic backups. To move to a new phone, create an encrypted backup and restore it there.',
+      'Your data is left out of this phone’s automatic backups. To move to a new phone, create an encrypted backup and restore it there.',
   },
   uninstall: {
     title: 'Uninstalling removes everything',

@@ -10,6 +10,7 @@ export function TagListSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.container}>
       <SkeletonBlock style={styles.searchField} />
+      <SkeletonBlock style={styles.sectionLabel} />
       <RowGroup>
         {NAME_WIDTHS.map((width) => (
           <View key={width} style={styles.row}>
@@ -23,8 +24,9 @@ export function TagListSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter },
+  container: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
   searchField: { height: SIZES.touchTarget, borderRadius: RADII.pill },
+  sectionLabel: { width: 80, height: 12, marginTop: 6 },
   row: { gap: 6, padding: 14 },
   name: { height: 15 },
   count: { width: '20%', height: 11 },
