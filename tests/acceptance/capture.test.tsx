@@ -63,6 +63,15 @@ describe('web import', () => {
     expect(getControl('button', 'Paste the text instead')).toBeEnabled();
   });
 
+  it('offers no retry for a page without a recipe', async () => {
+    device.http.answersByUrl.set(PAGE_URL, createPageAnswer('<p>About us</p>'));
+    await renderApp(device);
+    await importUrl(PAGE_URL);
+
+    expect(screen.getByText(/^No recipe data found/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
   it('fills the editor when a retry succeeds', async () => {
     await renderApp(device);
     await importUrl(PAGE_URL);

@@ -35,13 +35,8 @@ const FAILURE_ICONS: Partial<Record<Failure['kind'], IconName>> = {
 /** The failures that occur before a request, where the user still needs a URL. */
 const MISSING_URL_KINDS: readonly Failure['kind'][] = ['invalidUrl', 'clipboardEmpty', 'clipboardHasNoUrl'];
 
-/** The failures that a retry rarely resolves, where pasting the text is the main action. */
-const PERMANENT_KINDS: readonly Failure['kind'][] = [
-  'noRecipeData',
-  'notWebPage',
-  'requestRefused',
-  'responseTooLarge',
-];
+/** The failures that a retry does not resolve, where pasting the text is the only action. */
+const PERMANENT_KINDS: readonly Failure['kind'][] = ['noRecipeData', 'notWebPage', 'responseTooLarge'];
 
 export function WebImportScreen(screenProps: RootScreenProps<'WebImport'>): ReactNode {
   const webImport = useWebImport(screenProps);
@@ -105,7 +100,7 @@ export function WebImportScreen(screenProps: RootScreenProps<'WebImport'>): Reac
             <Banner
               icon={FAILURE_ICONS[failure.kind]}
               message={describeFailure(failure)}
-              action={isFailurePermanent ? importAction : pasteAction}
+              action={isFailurePermanent ? undefined : pasteAction}
             />
           )}
         </View>
