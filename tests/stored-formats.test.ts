@@ -34,7 +34,7 @@ async function restoreBackupFixture() {
 
 async function mergeExportFixture() {
   const { context } = await createTestContext();
-  unwrapResult(await mergeCollection(context, unwrapResult(parseCollectionJson(exportJson))));
+  unwrapResult(await mergeCollection(context, unwrapResult(await parseCollectionJson(exportJson))));
   return context;
 }
 

@@ -51,13 +51,13 @@ test.each([
   fc.assert(property, PARAMETERS);
 });
 
-test('parseCollectionJson does not throw when any field of an export has an arbitrary value', () => {
+test('parseCollectionJson does not throw when any field of an export has an arbitrary value', async () => {
   const json = JSON.stringify(collectionExport);
   const keys = fc.constantFrom(...new Set(json.match(/\w+(?=":)/g)));
   const values = fc.oneof(fc.jsonValue({ maxDepth: 1 }), dateTexts, nameTexts);
-  const property = fc.property(keys, values, (replacedKey, replacement) => {
+  const property = fc.asyncProperty(keys, values, async (replacedKey, replacement) => {
     const root = JSON.parse(json, (key, value) => (key === replacedKey ? replacement : value));
-    expect(() => parseCollectionJson(root)).not.toThrow();
+    await expect(parseCollectionJson(root)).resolves.toHaveProperty('status');
   });
-  fc.assert(property, { ...PARAMETERS, numRuns: 1000 });
+  await fc.assert(property, { ...PARAMETERS, numRuns: 1000 });
 });

@@ -11,7 +11,7 @@ async function exportJson({ repositories }: AppContext) {
 }
 
 async function mergeJson(context: AppContext, json: unknown) {
-  unwrapResult(await mergeCollection(context, unwrapResult(parseCollectionJson(json))));
+  unwrapResult(await mergeCollection(context, unwrapResult(await parseCollectionJson(json))));
 }
 
 test('two devices can add to one cookbook and merge into each other 100 times', async () => {
@@ -39,5 +39,5 @@ test('an export stays valid after a meal is appended to one imported at the larg
 
   await insertMeals(context, meal.date, [recipe]);
 
-  expect(unwrapResult(parseCollectionJson(await exportJson(context))).mealPlanEntries).toHaveLength(2);
+  expect(unwrapResult(await parseCollectionJson(await exportJson(context))).mealPlanEntries).toHaveLength(2);
 });

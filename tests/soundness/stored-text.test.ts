@@ -29,7 +29,7 @@ const PARAMETERS = { seed: 1, numRuns: 100 };
 /** Text that is changed or refused on its way back would make every later backup differ or fail. */
 async function assertExportRestores({ repositories }: AppContext) {
   const collection = await repositories.collection.readCollection();
-  const parsed = parseCollectionJson(JSON.parse(serializeCollectionJson(collection)));
+  const parsed = await parseCollectionJson(JSON.parse(serializeCollectionJson(collection)));
   expect(parsed).toEqual(succeedWith(collection));
 
   await repositories.collection.replaceCollection(collection);

@@ -6,7 +6,11 @@ import { CANCELLED, failWith, succeedWith, type CancellableResult, type Result }
 import type { AppContext } from '../app-context';
 import { hasFreeSpace } from '../storage/attempt-write';
 import { createArchiveOptions, createPhaseOptions, type BackupOptions } from './backup-progress';
-import { attemptInTemporaryDirectory, reportProgress } from '../storage/cancellable-write';
+import {
+  attemptInTemporaryDirectory,
+  createBatchListener,
+  reportProgress,
+} from '../storage/cancellable-write';
 import { decryptFile, waitForKey } from './file-cipher';
 import type { PickedBackup } from './pick-backup';
 
@@ -40,12 +44,14 @@ async function decryptBackup(
   return result;
 }
 
-function parseCollectionText(text: string): Result<Collection> {
+async function parseCollectionText(text: string, options: BackupOptions): Promise<Result<Collection>> {
+  let root: unknown;
   try {
-    return parseCollectionJson(JSON.parse(text));
+    root = JSON.parse(text);
   } catch {
     return failWith({ kind: 'backupIncomplete' });
   }
+  return parseCollectionJson(root, createBatchListener(createPhaseOptions(options, 'validating')));
 }
 
 async function extractCollection(
@@ -65,7 +71,10 @@ async function extractCollection(
   await fileSystem.deleteFile(zipUri);
 
   await reportProgress(createPhaseOptions(options, 'validating'), { completedCount: 0, totalCount: 1 });
-  const parsed = parseCollectionText(await fileSystem.readText(contentUri + COLLECTION_ENTRY_PATH));
+  const parsed = await parseCollectionText(
+    await fileSystem.readText(contentUri + COLLECTION_ENTRY_PATH),
+    options,
+  );
   if (parsed.status === 'failed') return parsed;
   const isComplete = findMissingPath(parsed.value, entries) === undefined;
   return isComplete ? parsed : failWith({ kind: 'backupIncomplete' });

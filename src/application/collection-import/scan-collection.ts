@@ -1,8 +1,9 @@
-import type { Collection } from '@domain/backup/collection';
+import { mapFileUris, type Collection } from '@domain/backup/collection';
 import type { CollectionImportFailure } from '@domain/collection-import/collection-import-failure';
 import type { CollectionItem } from '@domain/collection-import/collection-item';
 import { getFileExtension } from '@domain/collection-import/parse-collection-file';
 import type { PickedDocument } from '@domain/device/document-picker';
+import { parseCollectionJson } from '@domain/export/collection-json';
 import { EMPTY_FILTER } from '@domain/recipes/recipe-query';
 import { failWith, SUCCEEDED, succeedWith, type CancellableResult, type Result } from '@domain/result';
 import type { AppContext } from '../app-context';
@@ -94,13 +95,18 @@ async function scanFile(
   if (result.status === 'failed') return result;
 
   const document = result.value;
+  let itemReaders: (() => CollectionItem)[];
   if (document.format === 'keepspoon') {
     if (scan.recipeFiles.length > 1) return failWith({ kind: 'exportNested' });
-    scan.job.collection = document.collection;
+    const parsed = await parseCollectionJson(document.root, () => reportFileFraction(0));
+    if (parsed.status === 'failed') return parsed;
+    // A JSON export names its photos and covers but does not hold their files.
+    scan.job.collection = mapFileUris(parsed.value, () => null);
+    itemReaders = createItemReaders(scan.job.collection);
+  } else {
+    itemReaders = document.itemReaders;
   }
   if (!scan.job.formats.includes(document.format)) scan.job.formats.push(document.format);
-  const itemReaders =
-    document.format === 'keepspoon' ? createItemReaders(document.collection) : document.itemReaders;
   for (const [index, readItem] of itemReaders.entries()) {
     await scanItem(context, scan, file, readItem());
     if ((index + 1) % RECIPES_PER_YIELD === 0) await reportFileFraction((index + 1) / itemReaders.length);

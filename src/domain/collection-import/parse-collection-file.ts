@@ -1,6 +1,4 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
-import { mapFileUris, type Collection } from '../backup/collection';
-import { parseCollectionJson } from '../export/collection-json';
 import { isSchemaNode } from '../import/web/schema-node';
 import { failWith, succeedWith, type Result } from '../result';
 import type { RecipeDocument } from './collection-item';
@@ -8,7 +6,8 @@ import { parseRecipesCsv } from './formats/csv';
 import { APP_RECIPE_EXTENSIONS, parseJsonRecipes } from './formats/json-recipes';
 import { parseRecipeKeeperHtml } from './formats/recipe-keeper';
 
-export type CollectionDocument = RecipeDocument | { format: 'keepspoon'; collection: Collection };
+/** `root` is not yet validated; parseCollectionJson does that. */
+export type CollectionDocument = RecipeDocument | { format: 'keepspoon'; root: unknown };
 
 const CSV_EXTENSIONS = ['csv', 'tsv'];
 const JSON_EXTENSIONS = ['json', 'jsonld', ...APP_RECIPE_EXTENSIONS];
@@ -51,10 +50,7 @@ function parseJsonDocument(text: string, extension: string): Result<CollectionDo
   }
   if (Array.isArray(root) && root.length === 0) return failWith({ kind: 'collectionEmpty' });
   if (isSchemaNode(root) && 'schemaVersion' in root && !('@type' in root)) {
-    const parsed = parseCollectionJson(root);
-    if (parsed.status === 'failed') return parsed;
-    // A JSON export names its photos and covers but does not hold their files.
-    return succeedWith({ format: 'keepspoon', collection: mapFileUris(parsed.value, () => null) });
+    return succeedWith({ format: 'keepspoon', root });
   }
   const document = parseJsonRecipes(root, extension);
   return document ? succeedWith(document) : UNKNOWN_FORMAT;

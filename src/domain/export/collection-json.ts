@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import type { CollectionJsonFailure } from '../backup/backup-failure';
 import type { Collection } from '../backup/collection';
+import type { BatchListener } from '../backup/collection-repository';
+import { runInBatches } from '../backup/run-in-batches';
+import type { Recipe } from '../recipes/recipe';
 import { failWith, succeedWith, type Result } from '../result';
-import { collectionSchema } from './collection-schema';
+import { collectionSchema, recipeSchema } from './collection-schema';
 
 const SCHEMA_VERSION = 1;
 
@@ -41,17 +44,47 @@ function removeDanglingEntries(collection: Collection): Collection {
   };
 }
 
+function failWithField(
+  error: z.ZodError,
+  ...parentPath: (string | number)[]
+): Result<never, CollectionJsonFailure> {
+  const fieldPath = [...parentPath, ...(error.issues[0]?.path ?? [])].join('.');
+  return failWith({ kind: 'collectionInvalid', fieldPath });
+}
+
+async function parseRecipes(
+  values: unknown[],
+  onBatch?: BatchListener,
+): Promise<Result<Recipe[], CollectionJsonFailure>> {
+  const results: z.ZodSafeParseResult<Recipe>[] = [];
+  await runInBatches(values, onBatch, async (batch) => {
+    for (const value of batch) results.push(recipeSchema.safeParse(value));
+  });
+
+  const recipes: Recipe[] = [];
+  for (const [index, result] of results.entries()) {
+    if (!result.success) return failWithField(result.error, 'recipes', index);
+    recipes.push(result.data);
+  }
+  return succeedWith(recipes);
+}
+
 /** Validates `value`, the result of JSON.parse on the output of serializeCollectionJson. */
-export function parseCollectionJson(value: unknown): Result<Collection, CollectionJsonFailure> {
+export async function parseCollectionJson(
+  value: unknown,
+  onBatch?: BatchListener,
+): Promise<Result<Collection, CollectionJsonFailure>> {
   const version = versionSchema.safeParse(value);
   if (!version.success) return failWith({ kind: 'collectionInvalid', fieldPath: 'schemaVersion' });
   if (version.data.schemaVersion > SCHEMA_VERSION) return failWith({ kind: 'collectionTooNew' });
 
   const parsed = collectionSchema.safeParse(value);
-  if (!parsed.success) {
-    return failWith({ kind: 'collectionInvalid', fieldPath: parsed.error.issues[0]?.path.join('.') ?? '' });
-  }
-  const fieldPath = findDuplicateField(parsed.data);
+  if (!parsed.success) return failWithField(parsed.error);
+  const recipes = await parseRecipes(parsed.data.recipes, onBatch);
+  if (recipes.status === 'failed') return recipes;
+
+  const collection = { ...parsed.data, recipes: recipes.value };
+  const fieldPath = findDuplicateField(collection);
   if (fieldPath !== undefined) return failWith({ kind: 'collectionInvalid', fieldPath });
-  return succeedWith(removeDanglingEntries(parsed.data));
+  return succeedWith(removeDanglingEntries(collection));
 }

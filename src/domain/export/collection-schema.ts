@@ -53,7 +53,7 @@ const photoSchema = z.object({
   height: z.int().positive(),
 });
 
-const recipeSchema = z.object({
+export const recipeSchema = z.object({
   id: idSchema,
   title: createNameSchema(RECIPE_TITLE_MAX_LENGTH),
   servings: z.number().min(SERVINGS_MIN).max(SERVINGS_MAX).nullable(),
@@ -75,14 +75,14 @@ const cookbookSchema = z.object({
   createdAt: timestampSchema,
 });
 
-/** Unknown keys are dropped. */
+/** Unknown keys are dropped. The caller validates the recipes with recipeSchema, in batches. */
 export const collectionSchema = z.object({
   exportedAt: timestampSchema,
-  recipes: z.array(recipeSchema),
+  recipes: z.array(z.unknown()),
   cookbooks: z.array(cookbookSchema),
   cookbookEntries: z.array(z.object({ cookbookId: idSchema, recipeId: idSchema, position: positionSchema })),
   mealPlanEntries: z.array(
     z.object({ id: idSchema, date: z.iso.date(), recipeId: idSchema, position: positionSchema }),
   ),
   settings: z.object({ unitSystem: z.enum(UNIT_SYSTEMS), weekStartsOn: z.literal('monday') }),
-}) satisfies z.ZodType<Collection>;
+}) satisfies z.ZodType<Omit<Collection, 'recipes'>>;

@@ -4,7 +4,7 @@ import type { LocalIndex, OrganizationRecords } from '@domain/backup/plan-merge'
 import type { SqlConnection } from '@domain/device/sql-connection';
 import type { Recipe } from '@domain/recipes/recipe';
 import { readRecipes } from './read-recipes';
-import { runInBatches } from './run-in-batches';
+import { runInBatches } from '@domain/backup/run-in-batches';
 import { selectOnlyRow, selectValues } from './sql';
 
 // The rowid breaks ties in the app's lists, so rows are read, and later restored, in its order.

@@ -4,7 +4,7 @@ import type { SqlConnection } from '@domain/device/sql-connection';
 import type { Recipe } from '@domain/recipes/recipe';
 import { createNameKey } from '@domain/text/normalize-text';
 import { refreshTagText } from './recipe-search';
-import { runInBatches } from './run-in-batches';
+import { runInBatches } from '@domain/backup/run-in-batches';
 import { insertRows } from './sql';
 import { toPhotoRow, writeRecipes } from './write-recipes';
 import { linkTagsByName, toTagRow } from './write-tags';

@@ -30,7 +30,7 @@ describe('docs/file-formats.md', () => {
     expect(JSON.parse(strFromU8(entries['collection.json'])).recipes).toContainEqual(rice);
   });
 
-  it('has a JSON example that the app reads', () => {
-    expect(parseCollectionJson(JSON.parse(readCodeBlock('json'))).status).toBe('ok');
+  it('has a JSON example that the app reads', async () => {
+    expect((await parseCollectionJson(JSON.parse(readCodeBlock('json')))).status).toBe('ok');
   });
 });

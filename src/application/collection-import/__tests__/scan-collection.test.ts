@@ -106,6 +106,7 @@ describe('scanCollection', () => {
     ['archiveCorrupt', createFile('a.zip', createPaprikaExport([{ name: 'Dal' }]).bytes.slice(0, 60))],
     ['collectionEmpty', createFile('a.csv', 'Title,Steps\n')],
     ['workbookUnsupported', createZipFile('Recipes.XLSX', { 'workbook.xml': '<workbook/>' })],
+    ['collectionTooNew', createFile('newer.json', '{"schemaVersion":2}')],
     ['backupNeedsRestore', createFile('a.keepspoon', 'encrypted')],
   ])('fails with %s and leaves no temporary file', async (kind, file) => {
     const { device, scanFile } = await createImportContext();

@@ -19,20 +19,20 @@ describe('parseCollectionJson', () => {
     return parseCollectionJson(json);
   }
 
-  it('returns the collection that was serialized', () => {
-    expect(unwrapResult(parseEditedExport(() => undefined))).toEqual(collection);
+  it('returns the collection that was serialized', async () => {
+    expect(unwrapResult(await parseEditedExport(() => undefined))).toEqual(collection);
   });
 
-  it('drops an entitlement that was added to the file', () => {
-    const result = parseEditedExport(
+  it('drops an entitlement that was added to the file', async () => {
+    const result = await parseEditedExport(
       (json) => (json.entitlement = json.settings.entitlement = { unlocked: true }),
     );
 
     expect(unwrapResult(result)).toEqual(collection);
   });
 
-  it('recognizes a newer schemaVersion whatever else has changed', () => {
-    expect(parseCollectionJson({ schemaVersion: 2, dishes: [] }).failure).toEqual({
+  it('recognizes a newer schemaVersion whatever else has changed', async () => {
+    expect((await parseCollectionJson({ schemaVersion: 2, dishes: [] })).failure).toEqual({
       kind: 'collectionTooNew',
     });
   });
@@ -40,14 +40,14 @@ describe('parseCollectionJson', () => {
   it.each([
     ['2027-01-02T14:30:00+05:30', '2027-01-02T09:00:00.000Z'],
     ['+055000-01-01T00:00:00.000Z', '+055000-01-01T00:00:00.000Z'],
-  ])('reads the timestamp %s as %s', (timestamp, expected) => {
-    const parsed = unwrapResult(parseEditedExport((json) => (json.recipes[0].createdAt = timestamp)));
+  ])('reads the timestamp %s as %s', async (timestamp, expected) => {
+    const parsed = unwrapResult(await parseEditedExport((json) => (json.recipes[0].createdAt = timestamp)));
 
     expect(parsed.recipes[0].createdAt).toBe(expected);
   });
 
-  it('drops the entries of a recipe that was cut from the file', () => {
-    const parsed = unwrapResult(parseEditedExport((json) => json.recipes.shift()));
+  it('drops the entries of a recipe that was cut from the file', async () => {
+    const parsed = unwrapResult(await parseEditedExport((json) => json.recipes.shift()));
 
     expect([parsed.cookbookEntries.length, parsed.mealPlanEntries.length]).toEqual([2, 1]);
   });
@@ -61,8 +61,8 @@ describe('parseCollectionJson', () => {
     ['recipes.id', (json) => (json.recipes[1].id = json.recipes[0].id)],
     ['recipes.photos.id', (json) => json.recipes[2].photos.push(json.recipes[0].photos[0])],
     ['cookbooks.0.coverPhotoUri', (json) => (json.cookbooks[0].coverPhotoUri = '../cover.jpg')],
-  ])('names the invalid field %s', (fieldPath, editExport) => {
-    expect(parseEditedExport(editExport).failure).toEqual({ kind: 'collectionInvalid', fieldPath });
+  ])('names the invalid field %s', async (fieldPath, editExport) => {
+    expect((await parseEditedExport(editExport)).failure).toEqual({ kind: 'collectionInvalid', fieldPath });
   });
 
   it.each([
@@ -73,20 +73,36 @@ describe('parseCollectionJson', () => {
     'file:///photos/a.jpg',
     'photos/a.thumb.jpg',
     'photos/a.jpg\n',
-  ])('refuses the photo path %j', (fileUri) => {
-    const result = parseEditedExport((json) => (json.recipes[0].photos[0].fileUri = fileUri));
+  ])('refuses the photo path %j', async (fileUri) => {
+    const result = await parseEditedExport((json) => (json.recipes[0].photos[0].fileUri = fileUri));
 
     expect(result.failure).toEqual({ kind: 'collectionInvalid', fieldPath: 'recipes.0.photos.0.fileUri' });
   });
 
-  it('refuses arbitrary JSON without throwing', () => {
+  it('reports its progress between batches of recipes', async () => {
+    const onBatch = jest.fn();
+
+    await parseCollectionJson(
+      { schemaVersion: 1, ...collection, recipes: Array(200).fill(collection.recipes[0]) },
+      onBatch,
+    );
+
+    expect(onBatch.mock.calls).toEqual([
+      [125, 200],
+      [200, 200],
+    ]);
+  });
+
+  it('refuses arbitrary JSON without throwing', async () => {
     const values = fc.oneof(
       fc.jsonValue(),
       fc.record({ schemaVersion: fc.constant(1), recipes: fc.jsonValue() }),
     );
 
-    fc.assert(
-      fc.property(values, (value) => expect(parseCollectionJson(value).status).toBe('failed')),
+    await fc.assert(
+      fc.asyncProperty(values, async (value) =>
+        expect((await parseCollectionJson(value)).status).toBe('failed'),
+      ),
       { seed: 6 },
     );
   });

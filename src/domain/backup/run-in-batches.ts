@@ -1,4 +1,4 @@
-import type { BatchListener } from '@domain/backup/collection-repository';
+import type { BatchListener } from './collection-repository';
 
 /** Small enough for a progress bar to move, and large enough to keep the statement count low. */
 const RECIPES_PER_BATCH = 125;
