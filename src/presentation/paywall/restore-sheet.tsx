@@ -57,9 +57,10 @@ function RestoreStatus({ result }: { result: PurchaseResult | undefined }): Reac
 
 /** Starts a restore when it opens, and shows how it ends. */
 export function RestoreSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { isUnlocked } = useEntitlementGate();
   const { result, sendRequest } = useStoreRequest(restorePurchases);
   const isCancelled = result?.status === 'cancelled';
-  const canRetry = result?.status === 'failed' || hasOutcome(result, 'notOwned');
+  const canRetry = result?.status === 'failed' || (hasOutcome(result, 'notOwned') && !isUnlocked);
 
   useEffect(() => sendRequest(), [sendRequest]);
 

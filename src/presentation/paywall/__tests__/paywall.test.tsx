@@ -149,7 +149,7 @@ describe('the restore sheet', () => {
     ['succeed', 'Nothing to restore'],
     ['unreachable', 'Restore didn’t finish'],
   ])('with the store behavior %s shows %j', async (behavior, expectedHeading) => {
-    const store = await renderSettings({ behavior });
+    await renderSettings({ behavior });
 
     await pressButton('Restore purchases');
 
@@ -176,6 +176,15 @@ describe('the restore sheet', () => {
     await pressButton('Restore purchases');
 
     expect(screen.getByText(/stays unlocked on this phone/)).toBeOnTheScreen();
+  });
+
+  it('offers no retry after an empty restore with the entitlement', async () => {
+    await renderSettings({}, { isUnlocked: true });
+
+    await pressButton('Restore purchases');
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   });
 
   it('closes when the sign-in prompt is cancelled', async () => {
