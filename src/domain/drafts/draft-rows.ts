@@ -1,6 +1,7 @@
 import { removeListMarker } from '../import/text/list-marker';
 import { LINE_BREAK } from '../import/text/read-lines';
-import { isHeadingLine } from '../ingredients/heading';
+import { countListItems } from '../ingredients/count-list-items';
+import { numberLines } from '../recipes/number-lines';
 import type { DraftRow } from './recipe-draft';
 
 export interface RowEdit {
@@ -47,10 +48,9 @@ export function removeRow(rows: readonly DraftRow[], key: string): DraftRow[] {
 
 /** Numbers the rows from 1. A heading gets null and is not counted. */
 export function listRowNumbers(rows: readonly DraftRow[]): (number | null)[] {
-  let rowNumber = 0;
-  return rows.map((row) => (isHeadingLine(row.text) ? null : ++rowNumber));
+  return numberLines(rows.map((row) => row.text)).map((line) => line.itemNumber);
 }
 
 export function countFilledRows(rows: readonly DraftRow[]): number {
-  return rows.filter(({ text }) => text.trim() !== '' && !isHeadingLine(text)).length;
+  return countListItems(rows.map((row) => row.text));
 }

@@ -16,7 +16,7 @@ export const aboutStatements = {
   network: {
     title: 'Online for only two things',
     message:
-      'A web import that you start fetches that page and its picture. Your app store handles buying, restoring and checking the Cookbook Pack.',
+      'A web import that you start fetches that page and its photo. Your app store handles buying, restoring and checking the Cookbook Pack.',
   },
   cloudBackup: {
     title: 'Kept out of cloud backups',

@@ -8,7 +8,7 @@ import { RowGroup } from '@presentation/components/lists/row-group';
 import { useSettings } from '@presentation/hooks/use-settings';
 import { useTags } from '@presentation/hooks/use-tags';
 import type { TabScreenProps } from '@presentation/navigation/routes';
-import { DeleteAllDataSheet } from '@presentation/screens/export-backup/delete-all-data-sheet';
+import { DeleteAllDataSheet } from './delete-all-data-sheet';
 import { aboutStrings } from '@presentation/strings/about';
 import { formatInteger } from '@presentation/strings/common';
 import { manageTagsStrings } from '@presentation/strings/manage-tags';
