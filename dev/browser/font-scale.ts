@@ -2,6 +2,7 @@ import {
   BAR_LABEL_MAX_FONT_SCALE,
   MAX_FONT_SCALE,
   SCREEN_TITLE_MAX_FONT_SCALE,
+  STEP_NUMBER_MAX_FONT_SCALE,
   TEXT_STYLES,
 } from '@presentation/theme/typography';
 import { Dimensions } from 'react-native';
@@ -13,9 +14,10 @@ function restoreTextSizes(): void {
   originalSizes.clear();
 }
 
-/** Mirrors the lower maxFontSizeMultiplier that the app sets on screen titles and bottom bars. */
+/** Mirrors the lower maxFontSizeMultiplier that the app sets on some text. */
 function getMaxFontScale(element: HTMLElement): number {
   if (element.closest('[role=tablist], [role=toolbar]')) return BAR_LABEL_MAX_FONT_SCALE;
+  if (element.closest('[data-testid=step-number]')) return STEP_NUMBER_MAX_FONT_SCALE;
   const isScreenTitle = parseFloat(element.style.fontSize) === TEXT_STYLES.screenTitle.fontSize;
   return isScreenTitle ? SCREEN_TITLE_MAX_FONT_SCALE : MAX_FONT_SCALE;
 }

@@ -17,10 +17,11 @@ import { ThemeProvider } from './theme/theme-provider';
 /** Holds all the UI state, so that a retry after an error starts without any of it. */
 function AppScreens(): ReactNode {
   const [sheetStore] = useState(createSheetStore);
+  const [hasTabBar, setHasTabBar] = useState(true);
   return (
     <CollectionQueryProvider>
       <SheetStoreContext value={sheetStore}>
-        <ThemedNavigationContainer>
+        <ThemedNavigationContainer onStateChange={(state) => setHasTabBar(state?.index === 0)}>
           <PaywallProvider>
             <DraftGuardProvider>
               <SheetHost>
@@ -31,7 +32,7 @@ function AppScreens(): ReactNode {
           </PaywallProvider>
         </ThemedNavigationContainer>
       </SheetStoreContext>
-      <ToastHost />
+      <ToastHost hasTabBar={hasTabBar} />
     </CollectionQueryProvider>
   );
 }

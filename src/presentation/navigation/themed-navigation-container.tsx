@@ -1,9 +1,14 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerProps,
+  type Theme,
+} from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useColors, useThemeName } from '../theme/theme';
 
 /** Gives the navigators the palette; with their default colors every push would flash. */
-export function ThemedNavigationContainer({ children }: { children: ReactNode }): ReactNode {
+export function ThemedNavigationContainer(props: NavigationContainerProps): ReactNode {
   const colors = useColors();
   const theme: Theme = {
     ...DefaultTheme,
@@ -17,5 +22,5 @@ export function ThemedNavigationContainer({ children }: { children: ReactNode })
       notification: colors.error,
     },
   };
-  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+  return <NavigationContainer theme={theme} {...props} />;
 }

@@ -28,6 +28,9 @@ export const BAR_LABEL_MAX_FONT_SCALE = 1.1;
 /** A screen title is already large; past this it would break inside a word on a narrow phone. */
 export const SCREEN_TITLE_MAX_FONT_SCALE = 1.2;
 
+/** The largest at which a digit fits the disc of a step. */
+export const STEP_NUMBER_MAX_FONT_SCALE = 1.3;
+
 export const TEXT_STYLES = {
   screenTitle: { fontFamily: TITLE_EXTRA_BOLD, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
   recipeTitle: { fontFamily: TITLE_EXTRA_BOLD, fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },

@@ -2,7 +2,7 @@ import type { CancellableResult } from '@domain/result';
 import { describeFailure } from '@presentation/strings/failures';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -16,6 +16,8 @@ const TOAST_DURATIONS_MS = { success: 2800, info: 5000, danger: 5000 };
 
 /** The padding below a floating button or footer, and the gap above it. */
 const FOOTER_MARGIN = SPACING.lg + SPACING.md;
+
+const TabBarHeightContext = createContext(0);
 
 export function showToast(message: string, type: keyof typeof TOAST_DURATIONS_MS = 'success'): void {
   showMessage({ message, type, duration: TOAST_DURATIONS_MS[type] });
@@ -33,7 +35,10 @@ function Toast({ message }: MessageComponentProps): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const footerHeight = Math.max(SIZES.row, useToastAnchorHeight()) + FOOTER_MARGIN;
-  const marginBottom = Math.max(insets.bottom + SIZES.tabBar + footerHeight, keyboardHeight + SPACING.lg);
+  const marginBottom = Math.max(
+    insets.bottom + use(TabBarHeightContext) + footerHeight,
+    keyboardHeight + SPACING.lg,
+  );
   const isFailure = message.type === 'danger';
   const color = isFailure ? 'onError' : 'background';
   return (
@@ -46,12 +51,14 @@ function Toast({ message }: MessageComponentProps): ReactNode {
   );
 }
 
-export function ToastHost(): ReactNode {
+export function ToastHost({ hasTabBar }: { hasTabBar: boolean }): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
-      <FlashMessage position="bottom" animated={!isMotionReduced} MessageComponent={Toast} />
+      <TabBarHeightContext value={hasTabBar ? SIZES.tabBar : 0}>
+        <FlashMessage position="bottom" animated={!isMotionReduced} MessageComponent={Toast} />
+      </TabBarHeightContext>
     </View>
   );
 }

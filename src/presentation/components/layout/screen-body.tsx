@@ -1,9 +1,11 @@
+import { useScrollOverflow } from '@presentation/hooks/use-scroll-overflow';
 import { SPACING } from '@presentation/theme/tokens';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Footer } from './footer';
 
 interface ScreenBodyProps {
   /** Buttons that stay at the bottom, above the keyboard. */
@@ -14,6 +16,7 @@ interface ScreenBodyProps {
 /** The scrolling content of a Screen, below its header. */
 export function ScreenBody({ footer, children }: ScreenBodyProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const bottomPadding = { paddingBottom: bottomInset + SPACING.lg };
@@ -27,12 +30,17 @@ export function ScreenBody({ footer, children }: ScreenBodyProps): ReactNode {
       style={styles.container}
     >
       <ScrollView
+        {...scrollViewProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !footer && bottomPadding]}
       >
         {children}
       </ScrollView>
-      {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+      {footer ? (
+        <Footer hasDivider={isOverflowing} bottomInset={bottomInset}>
+          {footer}
+        </Footer>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -46,5 +54,4 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
 });

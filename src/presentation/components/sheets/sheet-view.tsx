@@ -1,4 +1,5 @@
 import { useBackHandler } from '@presentation/hooks/use-back-handler';
+import { useScrollOverflow } from '@presentation/hooks/use-scroll-overflow';
 import { commonStrings } from '@presentation/strings/common';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@presentation/theme/tokens';
@@ -8,6 +9,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Footer } from '../layout/footer';
 import { AppText } from '../text/app-text';
 import type { SheetEntry } from './sheet-store';
 import { useSheetAnimation } from './use-sheet-animation';
@@ -23,6 +25,7 @@ export function SheetView({ entry, isTopmost, onExited }: SheetViewProps): React
   const { title, isTitleHidden, isFullHeight, footer, onClose, children } = entry.props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const headerRef = useRef<ComponentRef<typeof View>>(null);
   const { backdropStyle, panelStyle, dragGesture } = useSheetAnimation(isOpen, onClose);
 
@@ -80,6 +83,7 @@ export function SheetView({ entry, isTopmost, onExited }: SheetViewProps): React
             children
           ) : (
             <ScrollView
+              {...scrollViewProps}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
@@ -87,7 +91,7 @@ export function SheetView({ entry, isTopmost, onExited }: SheetViewProps): React
               {children}
             </ScrollView>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <Footer hasDivider={isOverflowing}>{footer}</Footer> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -122,6 +126,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.outline,
   },
-  footer: { gap: SPACING.sm, padding: SPACING.gutter, paddingTop: SPACING.xs },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingTop: 2, paddingBottom: SPACING.lg },
 }));
