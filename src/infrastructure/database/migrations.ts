@@ -18,8 +18,9 @@ export const MIGRATIONS: readonly string[] = [
   ) STRICT;
   CREATE INDEX recipes_by_source_url_key ON recipes (source_url_key);
 
+  -- Nothing looks a line up by id, and an index on these random values would dominate bulk writes.
   CREATE TABLE ingredient_lines (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL,
     recipe_id TEXT NOT NULL REFERENCES recipes (id) ON DELETE CASCADE,
     position INTEGER NOT NULL,
     raw_text TEXT NOT NULL,
@@ -27,9 +28,9 @@ export const MIGRATIONS: readonly string[] = [
     quantity_max REAL,
     unit TEXT,
     item TEXT NOT NULL,
-    parsed INTEGER NOT NULL CHECK (parsed IN (0, 1))
+    parsed INTEGER NOT NULL CHECK (parsed IN (0, 1)),
+    PRIMARY KEY (recipe_id, position)
   ) STRICT;
-  CREATE INDEX ingredient_lines_by_recipe ON ingredient_lines (recipe_id, position);
 
   CREATE TABLE photos (
     id TEXT PRIMARY KEY,
