@@ -45,6 +45,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test file leaves a copy of React Native on the heap, so workers are restarted.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,

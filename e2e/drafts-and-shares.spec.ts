@@ -29,7 +29,7 @@ test.describe('after a reload during the review of a shared page', () => {
     await expect(page.getByText('Lemon Rice')).toHaveCount(0);
   });
 
-  test('adding another recipe asks about the draft', async ({ app }) => {
+  test('adding another recipe asks about the draft', async ({ app, page }) => {
     await app.runDevAction('Load 12 sample recipes');
     await expect(page.getByTestId('recipe-card').first()).toBeVisible();
     await app.checkState('draft-library');
