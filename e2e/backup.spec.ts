@@ -26,6 +26,14 @@ async function openBackup(app: AppDriver, passphrase = PASSPHRASE) {
   await app.pressButton('Open backup');
 }
 
+async function mergeBackup(app: AppDriver) {
+  await app.pressButton('Restore backup');
+  await app.pickFiles('Choose backup file', BACKUP_FILE);
+  await openBackup(app);
+  await expect(app.getControl('radio', 'Merge')).toBeChecked(KEY_DERIVATION_TIMEOUT);
+  await app.pressButton('Merge into my library');
+}
+
 test('a backup brings everything back after all data is deleted', async ({ app, page }) => {
   test.slow();
   await app.runDevAction('Load 12 sample recipes');
@@ -51,6 +59,11 @@ test('a backup brings everything back after all data is deleted', async ({ app, 
   await app.pressButton('Stay here');
   await app.receiveFile('Share');
   await app.checkState('backup-shared');
+  await app.runDevAction('Fill the disk');
+  await app.pressButton('Save to…');
+  await expect(page.getByText(/couldn’t be saved there/)).toBeVisible();
+  await app.checkState('backup-not-saved');
+  await app.runDevAction('Clear all faults');
   const backupFile = await app.receiveFile('Save to…');
   await app.checkState('backup-saved');
 
@@ -77,6 +90,9 @@ test('a backup brings everything back after all data is deleted', async ({ app, 
   await app.runDevAction('Pause after 10 file writes');
   await app.pressButton('Restore everything');
   await app.checkState('restore-progress');
+  await app.pressButton('Back');
+  await app.checkState('restore-stop-confirmation');
+  await app.pressButton('Stay here');
   await app.runDevAction('Clear all faults');
   await expect(page.getByText('12 recipes added')).toBeVisible();
   await app.checkState('restore-done');
@@ -140,13 +156,16 @@ test('a backup merges into a library once there is space', async ({ app, page })
   await app.checkState('restore-merged');
 
   await app.pressButton('Back');
-  await app.pressButton('Restore backup');
-  await app.pickFiles('Choose backup file', BACKUP_FILE);
-  await openBackup(app);
-  await expect(app.getControl('radio', 'Merge')).toBeChecked(KEY_DERIVATION_TIMEOUT);
-  await app.pressButton('Merge into my library');
+  await mergeBackup(app);
   await expect(page.getByText('4 skipped')).toBeVisible();
   await app.checkState('restore-nothing-added');
+
+  for (const name of ['Go to Library', 'Lemon Rice', 'More', 'Delete recipe', 'Delete'])
+    await app.pressButton(name);
+  await openExportScreen(app);
+  await mergeBackup(app);
+  await expect(page.getByText('1 recipe added')).toBeVisible();
+  await app.checkState('restore-partly-skipped');
 });
 
 test('a backup counts the photos whose files are missing', async ({ app, page }) => {

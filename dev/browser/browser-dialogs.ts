@@ -27,7 +27,11 @@ export function createBrowserDialogs(
     },
     documentPicker: {
       pickDocument: () => expoDocumentPicker.pickDocument(),
-      saveToPickedDirectory: (fileUri) => downloadFile(fileUri).then(() => 'saved'),
+      async saveToPickedDirectory(fileUri) {
+        if (fileSystem.getAvailableByteCount() === 0) throw new Error('ENOSPC');
+        await downloadFile(fileUri);
+        return 'saved';
+      },
     },
     printer: {
       async createPdf(html) {
