@@ -7,7 +7,7 @@ import type { Recipe } from '@domain/recipes/recipe';
 import { CANCELLED, failWith, succeedWith, type CancellableResult } from '@domain/result';
 import type { AppContext } from '../app-context';
 import { requireEntitlement } from '../purchases/require-entitlement';
-import { toStorageFailure } from '../storage/attempt-write';
+import { attemptCancellableWrite } from '../storage/cancellable-write';
 import { createTemporaryDirectoryUri } from '../storage/temporary-files';
 import { createBookHtml } from './create-book-html';
 import type { PdfOperationOptions } from './pdf-progress';
@@ -114,9 +114,5 @@ export async function exportPdf(
 ): Promise<PdfResult> {
   const check = requireEntitlement(context);
   if (check.status === 'failed') return check;
-  try {
-    return await createAndSendPdf(context, request, options);
-  } catch (error) {
-    return failWith(toStorageFailure(context, error));
-  }
+  return attemptCancellableWrite(context, undefined, () => createAndSendPdf(context, request, options));
 }
